@@ -1,0 +1,16 @@
+export const springs = {
+  /** A piece that missed goes home with one small bounce. */
+  home: { damping: 22, stiffness: 280, mass: 0.8 },
+} as const;
+
+export const timings = {
+  shakeBeat: 55,
+  lift: 100,
+  appear: 240,
+  sweep: 520,
+} as const;
+
+/** A cell division fills this much of its step, so that it rests before the next one. */
+export const DIVISION_SHARE = 0.92;
+
+export const pressedLook = { transform: [{ scale: 0.96 }], opacity: 0.9 } as const;
