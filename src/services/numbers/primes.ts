@@ -1,0 +1,42 @@
+import { assertInRange, CHART_NUMBERS, countFrom } from './range';
+
+export type NumberKind = 'prime' | 'composite' | 'neither';
+
+export function smallestPrimeFactor(n: number): number {
+  assertInRange(n, 2);
+  for (let divisor = 2; divisor * divisor <= n; divisor++) {
+    if (n % divisor === 0) return divisor;
+  }
+  return n;
+}
+
+export function kindOf(n: number): NumberKind {
+  assertInRange(n);
+  if (n === 1) return 'neither';
+  return smallestPrimeFactor(n) === n ? 'prime' : 'composite';
+}
+
+export const isPrime = (n: number): boolean => kindOf(n) === 'prime';
+
+export const isComposite = (n: number): boolean => kindOf(n) === 'composite';
+
+export const PRIMES: readonly number[] = CHART_NUMBERS.filter(isPrime);
+
+export const COMPOSITES: readonly number[] = CHART_NUMBERS.filter(isComposite);
+
+/** Smallest first, with repeats. 1 has none. */
+export function primeFactors(n: number): number[] {
+  if (kindOf(n) === 'neither') return [];
+  const prime = smallestPrimeFactor(n);
+  return [prime, ...primeFactors(n / prime)];
+}
+
+/** Every number that divides n, smallest first. */
+export function factorsOf(n: number): number[] {
+  assertInRange(n);
+  return countFrom(1, n).filter((divisor) => n % divisor === 0);
+}
+
+export function productOf(numbers: readonly number[]): number {
+  return numbers.reduce((product, n) => product * n, 1);
+}
