@@ -1,0 +1,42 @@
+import { z } from 'zod/v3';
+
+import type { StorageKey } from './storage';
+
+/** What was sound in a stored value, and whether anything had to be dropped. */
+export interface Salvage<T> {
+  value: T;
+  damaged: boolean;
+}
+
+export interface RecordFormat<T> {
+  key: StorageKey;
+  fresh: T;
+  salvage: (stored: unknown) => Salvage<T>;
+}
+
+export const timestampSchema = z.string().datetime({ offset: true });
+
+/** Keeps each record that fits the schema, and the first of any that share an id. */
+export function salvageList<T extends { id: string }>(
+  stored: unknown,
+  schema: z.ZodType<T>
+): Salvage<T[]> {
+  if (!Array.isArray(stored)) return { value: [], damaged: true };
+  const sound = new Map<string, T>();
+  for (const candidate of stored) {
+    const { data } = schema.safeParse(candidate);
+    if (data && !sound.has(data.id)) sound.set(data.id, data);
+  }
+  return { value: [...sound.values()], damaged: sound.size < stored.length };
+}
+
+export function salvageText<T>(format: RecordFormat<T>, text: string | null): Salvage<T> {
+  if (text === null) return { value: format.fresh, damaged: false };
+  let stored: unknown;
+  try {
+    stored = JSON.parse(text);
+  } catch {
+    return { value: format.fresh, damaged: true };
+  }
+  return format.salvage(stored);
+}

@@ -1,0 +1,26 @@
+import { type PairFields, type SavedPair, withPair } from '@/services/records/pairs';
+
+import type { Archive } from '../archive';
+
+export interface PairsSlice {
+  pairs: SavedPair[];
+  savePair: (fields: PairFields, edited?: SavedPair) => Promise<void>;
+  deletePair: (id: string) => Promise<void>;
+}
+
+export function pairsSlice(archive: Archive, newId: () => string): PairsSlice {
+  return {
+    pairs: [],
+    savePair: (fields, edited) => {
+      const now = new Date().toISOString();
+      const pair = {
+        id: edited?.id ?? newId(),
+        ...fields,
+        createdAt: edited?.createdAt ?? now,
+        updatedAt: now,
+      };
+      return archive.edit('pairs', (pairs) => withPair(pairs, pair));
+    },
+    deletePair: (id) => archive.edit('pairs', (pairs) => pairs.filter((pair) => pair.id !== id)),
+  };
+}
