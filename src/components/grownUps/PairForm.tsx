@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
+
+import { checkPairDraft, type PairDraft, type PairProblems } from '@/services/records/pairForm';
+import type { PairFields, SavedPair } from '@/services/records/pairs';
+import { space } from '@/theme';
+
+import { Button } from '../Buttons';
+import { Field, Problem } from './Field';
+
+interface PairFormProps {
+  pairs: SavedPair[];
+  edited?: SavedPair;
+  onSave: (fields: PairFields) => void;
+  onCancel: () => void;
+  onFocus: () => void;
+}
+
+const BLANK: PairDraft = { a: '', b: '', label: '' };
+
+export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormProps): ReactNode {
+  const [draft, setDraft] = useState(
+    edited ? { a: `${edited.a}`, b: `${edited.b}`, label: edited.label ?? '' } : BLANK
+  );
+  const [problems, setProblems] = useState<PairProblems>({});
+
+  function submit(): void {
+    const check = checkPairDraft(draft, pairs, edited?.id);
+    if ('problems' in check) return setProblems(check.problems);
+    setProblems({});
+    setDraft(BLANK);
+    onSave(check.fields);
+  }
+
+  const field = (name: keyof PairDraft): TextInputProps & { problem?: string } => ({
+    testID: `pair-${name}`,
+    value: draft[name],
+    problem: problems[name],
+    onFocus,
+    onSubmitEditing: submit,
+    onChangeText: (typed) => {
+      setDraft((old) => ({ ...old, [name]: typed }));
+      setProblems((old) => ({ ...old, [name]: undefined, pair: undefined }));
+    },
+  });
+
+  return (
+    <>
+      <View style={styles.numbers}>
+        <View style={styles.half}>
+          <Field label="First number" inputMode="numeric" autoFocus={!!edited} {...field('a')} />
+        </View>
+        <View style={styles.half}>
+          <Field label="Second number" inputMode="numeric" {...field('b')} />
+        </View>
+      </View>
+      <Field
+        label="Label (optional)"
+        {...field('label')}
+        button={<Button testID="pair-save" label={edited ? 'Save' : 'Add'} onPress={submit} />}
+      />
+      <Problem testID="pair-problem" words={problems.pair} />
+      {edited && (
+        <Button testID="pair-cancel" label="Cancel editing" look="quiet" onPress={onCancel} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+});

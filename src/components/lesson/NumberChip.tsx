@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, palette, space } from '@/theme';
+
+import { AppText } from '../AppText';
+import { spokenAs } from '../Disc';
+
+export type ChipMark = 'plain' | 'shared' | 'answer';
+
+interface NumberChipProps {
+  value: number;
+  mark: ChipMark;
+  /** What a screen reader hears after the number when it is the answer. */
+  answerName: string;
+}
+
+/** A number in a list. Shared ones are filled, and the answer is ringed too. */
+export const NumberChip = memo(function NumberChip({ value, mark, answerName }: NumberChipProps) {
+  const words = { plain: '', shared: ', shared', answer: `, ${answerName}` }[mark];
+  return (
+    <View
+      testID={`chip-${mark}`}
+      {...spokenAs(`${value}${words}`)}
+      style={[styles.ring, mark === 'answer' && styles.ringed]}
+    >
+      <AppText
+        bold
+        centered
+        size="md"
+        color={mark === 'plain' ? palette.ink : palette.onFill}
+        style={[styles.chip, mark !== 'plain' && styles.filled]}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  ring: { padding: 2, borderWidth: 2, borderRadius: corner.xl, borderColor: 'transparent' },
+  ringed: { borderColor: palette.ink },
+  chip: {
+    minWidth: space.xl,
+    padding: 6,
+    overflow: 'hidden',
+    borderRadius: corner.lg,
+    backgroundColor: palette.wash,
+  },
+  filled: { backgroundColor: palette.accent },
+});

@@ -1,0 +1,75 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { usePreviousCount } from '@/hooks/useEntrance';
+import { useViewport } from '@/hooks/useViewport';
+import { type FactorNode, openSplits, splitCount } from '@/services/numbers/factorTree';
+import { DIVISION_SHARE } from '@/theme';
+
+import type { Room } from '../geometry';
+import { CellDivision, cellSlot } from './CellDivision';
+import { SplitNotes } from './SplitNotes';
+import { TreeCell, type WrapCell } from './TreeCell';
+import { layOutTree } from './treeLayout';
+
+interface FactorTreeProps extends Room {
+  tree: FactorNode;
+  stepMs: number;
+  /** Writes each split's sum and reason beside it. */
+  withNotes?: boolean;
+  wrapCell?: WrapCell;
+}
+
+const LARGEST_RADIUS = 34;
+/** A deep tree needs the width itself, and its reasons are short: its numbers are mostly even. */
+const notesShare = (levels: number): number => (levels > 3 ? 0.39 : 0.47);
+
+/** Draws a tree's expanded splits. When it gains exactly one, that cell divides. */
+export function FactorTree(props: FactorTreeProps): ReactNode {
+  const { tree, width, height, stepMs, withNotes, wrapCell } = props;
+  const { zoom } = useViewport();
+  const levels = splitCount(tree.value);
+  const notesWidth = withNotes && levels > 0 ? width * notesShare(levels) : 0;
+  const layout = useMemo(
+    () => layOutTree(levels, { width: width - notesWidth, height }, LARGEST_RADIUS * zoom),
+    [levels, width, notesWidth, height, zoom]
+  );
+  const splits = openSplits(tree);
+  const justDivided = usePreviousCount(splits.length) === splits.length - 1;
+  const born = useSharedValue(1);
+
+  return (
+    <View style={{ width, height }}>
+      <View style={cellSlot(layout.root, layout.radius)}>
+        <TreeCell
+          value={tree.value}
+          radius={layout.radius}
+          hasSplit={splits.length > 0}
+          birth={born}
+          wrapCell={wrapCell}
+        />
+      </View>
+      {splits.map(({ value }, level) => (
+        <CellDivision
+          key={value}
+          value={value}
+          places={layout.splits[level]}
+          radius={layout.radius}
+          live={justDivided && level === splits.length - 1}
+          duration={stepMs * DIVISION_SHARE}
+          restHasSplit={level < splits.length - 1}
+          wrapCell={wrapCell}
+        />
+      ))}
+      {withNotes && (
+        <SplitNotes
+          form="product"
+          values={splits.map(({ value }) => value)}
+          middles={layout.splits.map(({ parent, rest }) => (parent.y + rest.y) / 2)}
+          width={notesWidth}
+        />
+      )}
+    </View>
+  );
+}

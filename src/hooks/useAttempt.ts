@@ -1,0 +1,74 @@
+import { useLayoutEffect, useMemo } from 'react';
+
+import { startStopwatch, type Stopwatch } from '@/services/activities/stopwatch';
+import { newId } from '@/services/device/ids';
+import { type Activity, type Attempt, starsFor } from '@/services/records/attempts';
+import { useStore } from '@/store';
+
+import { isInForeground, onForegroundChange } from './useInForeground';
+
+export type Outcome = Pick<Attempt, 'numbers' | 'mistakes' | 'completed'>;
+
+interface Recorder {
+  begin: () => void;
+  /** Saves the attempt and closes it; calling again does nothing. */
+  end: () => Attempt | null;
+  followForeground: () => void;
+}
+
+function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): Recorder {
+  let open: { id: string; startedAt: string; stopwatch: Stopwatch } | null = null;
+
+  function save(): Attempt | null {
+    const outcome = open && outcomeNow();
+    if (!open || !outcome) return null;
+    const { id, startedAt, stopwatch } = open;
+    const stars = starsFor(outcome.mistakes, outcome.completed);
+    const attempt = {
+      id,
+      activity,
+      startedAt,
+      durationSec: stopwatch.seconds(),
+      stars,
+      ...outcome,
+    };
+    void useStore.getState().saveAttempt(attempt);
+    return attempt;
+  }
+
+  return {
+    begin: () => {
+      const stopwatch = startStopwatch(() => performance.now());
+      open = { id: newId(), startedAt: new Date().toISOString(), stopwatch };
+    },
+    end: () => {
+      const attempt = save();
+      open = null;
+      return attempt;
+    },
+    followForeground: () => {
+      open?.stopwatch.run(isInForeground());
+      // A phone may end the app in the background. A later save replaces this one, by its id.
+      if (!isInForeground()) save();
+    },
+  };
+}
+
+/**
+ * Records one attempt between `begin` and `end`, and ends it however the screen is left.
+ * `outcomeNow` must be a stable function; it gives null while there is nothing worth saving.
+ */
+export function useAttempt(activity: Activity, outcomeNow: () => Outcome | null): Recorder {
+  const recorder = useMemo(() => createRecorder(activity, outcomeNow), [activity, outcomeNow]);
+
+  // A layout effect, so that it saves before the caller's own clean-up forgets the activity.
+  useLayoutEffect(() => {
+    const unsubscribe = onForegroundChange(recorder.followForeground);
+    return () => {
+      unsubscribe();
+      recorder.end();
+    };
+  }, [recorder]);
+
+  return recorder;
+}

@@ -1,0 +1,70 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { PressableProps } from 'react-native';
+import { Gesture, type LongPressGesture } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
+
+import { useInForeground } from './useInForeground';
+
+/** How far a holding finger may wobble. */
+export const WOBBLE = 32;
+
+export interface HoldOptions {
+  holdMs: number;
+  /** A prime cannot split, so it shakes when the hold ends. */
+  refuses: boolean;
+  onHold: () => void;
+}
+
+export interface Hold {
+  gesture: LongPressGesture;
+  holdMs: number;
+  holding: boolean;
+  refusals: number;
+  /** Ends the hold now, for those who cannot hold: keyboards and screen readers. */
+  complete: () => void;
+  abandon: () => void;
+}
+
+export function useHold({ holdMs, refuses, onHold }: HoldOptions): Hold {
+  const inForeground = useInForeground();
+  const [holding, setHolding] = useState(false);
+  const [refusals, setRefusals] = useState(0);
+  const underWay = useRef(false);
+
+  const track = useLatestCallback((now: boolean) => {
+    underWay.current = now;
+    setHolding(now);
+  });
+  const complete = useLatestCallback(() => {
+    track(false);
+    if (refuses) setRefusals((count) => count + 1);
+    onHold();
+  });
+
+  // The gesture's timer can outlive a piece that has left the screen.
+  useEffect(() => () => void (underWay.current = false), []);
+
+  const gesture = useMemo(
+    () =>
+      Gesture.LongPress()
+        .runOnJS(true)
+        .enabled(inForeground)
+        .minDuration(holdMs)
+        .maxDistance(WOBBLE)
+        .shouldCancelWhenOutside(false)
+        .onBegin(() => track(true))
+        .onStart(() => underWay.current && complete())
+        .onFinalize(() => track(false)),
+    [inForeground, holdMs, track, complete]
+  );
+
+  return { gesture, holdMs, holding, refusals, complete, abandon: () => track(false) };
+}
+
+/** Offers the hold in a screen reader's list of actions. */
+export function holdAction(hold: Hold): PressableProps {
+  return {
+    accessibilityActions: [{ name: 'longpress', label: 'Split into primes' }],
+    onAccessibilityAction: hold.complete,
+  };
+}

@@ -1,0 +1,21 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+import { type Cue, openSpeaker, type Speaker } from '@/services/device/sounds';
+import { useStore } from '@/store';
+
+/** Holds the sounds ready while a screen is open, unless sound is off. */
+export function useSounds(): (cue: Cue) => void {
+  const soundOn = useStore((state) => state.settings.soundOn);
+  const speaker = useRef<Speaker>(null);
+
+  useEffect(() => {
+    if (!soundOn) return;
+    speaker.current = openSpeaker();
+    return () => {
+      speaker.current?.release();
+      speaker.current = null;
+    };
+  }, [soundOn]);
+
+  return useCallback((cue) => speaker.current?.play(cue), []);
+}

@@ -1,0 +1,26 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+
+import type { RootStackParamList } from './routes';
+import { ROUTE_NAMES } from './screenTable';
+
+/**
+ * Gives each screen an address, which makes the browser's Back and reload work. The screen is in
+ * the query, not the path, so that any static file server can answer. Phones take no links.
+ */
+export const webAddresses: LinkingOptions<RootStackParamList> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: ({ routes }) => {
+    const { name, params } = routes[routes.length - 1];
+    return name === 'Home' ? '/' : `/?${new URLSearchParams({ screen: name, ...params })}`;
+  },
+  getStateFromPath: (path) => {
+    const query = new URLSearchParams(path.split('?')[1]);
+    const name = ROUTE_NAMES.find((known) => known === query.get('screen')) ?? 'Home';
+    if (name === 'Home') return { routes: [{ name }] };
+    if (name !== 'Factorization') return { routes: [{ name: 'Home' }, { name }] };
+    const params = { n: query.get('n') ?? '' };
+    return { routes: [{ name: 'Home' }, { name: 'Chart' }, { name, params }] };
+  },
+};
