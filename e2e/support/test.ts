@@ -1,0 +1,34 @@
+import { expect, test as base } from '@playwright/test';
+
+import { Child } from './child';
+
+/** Every test fails on a page error, and on any request that leaves the app's own address. */
+export const test = base.extend({
+  child: [
+    async ({ page, context, baseURL }, use) => {
+      const faults = [];
+      page.on('pageerror', (error) => faults.push(`page error: ${error.stack}`));
+      page.on('websocket', (socket) => faults.push(`socket: ${socket.url()}`));
+      await context.route(
+        (url) => url.origin !== baseURL,
+        (route) => {
+          faults.push(`request: ${route.request().url()}`);
+          return route.abort();
+        }
+      );
+      const child = await Child.on(page);
+      await child.launch();
+      await use(child);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export const SIZES = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+};
+
+export { expect };
