@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, palette, type TextSize } from '@/theme';
@@ -14,10 +14,7 @@ export interface Segment<Value> {
   color?: string;
 }
 
-interface SegmentsProps<Value> {
-  label: string;
-  segments: readonly Segment<Value>[];
-  value: Value;
+interface SharedProps<Value> {
   onChange: (value: Value) => void;
   /** Tabs switch what is shown; radios set something. */
   role?: 'tab' | 'radio';
@@ -26,50 +23,62 @@ interface SegmentsProps<Value> {
   onCard?: boolean;
 }
 
-export function Segments<Value>({
-  label,
-  segments,
-  value,
-  onChange,
-  role = 'tab',
-  size,
-  onCard,
-}: SegmentsProps<Value>): ReactNode {
-  // Equal shares of one row, until large text outgrows them and they wrap.
-  const share = `${Math.floor(100 / segments.length)}%` as const;
-  const restingFill = onCard ? palette.background : palette.surface;
+interface SegmentsProps<Value> extends SharedProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+}
+
+export function Segments<Value>(props: SegmentsProps<Value>): ReactNode {
+  const { label, segments, value, ...shared } = props;
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
-      {segments.map((segment) => {
-        const chosen = segment.value === value;
-        const color = segment.color ?? palette.accent;
-        return (
-          <Tappable
-            key={segment.testID}
-            testID={segment.testID}
-            role={role}
-            aria-label={segment.spoken}
-            {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
-            onPress={() => onChange(segment.value)}
-            style={[
-              styles.segment,
-              { minWidth: share, backgroundColor: chosen ? color : restingFill },
-            ]}
-          >
-            <AppText
-              bold
-              centered
-              size={size}
-              color={chosen ? palette.onFill : (segment.color ?? palette.accentDark)}
-            >
-              {segment.label}
-            </AppText>
-          </Tappable>
-        );
-      })}
+    <View
+      role={shared.role === 'radio' ? 'radiogroup' : 'tablist'}
+      aria-label={label}
+      style={styles.track}
+    >
+      {segments.map((segment) => (
+        <MemoSegmentButton
+          key={segment.testID}
+          segment={segment}
+          chosen={segment.value === value}
+          among={segments.length}
+          {...shared}
+        />
+      ))}
     </View>
   );
 }
+
+interface SegmentButtonProps<Value> extends SharedProps<Value> {
+  segment: Segment<Value>;
+  chosen: boolean;
+  among: number;
+}
+
+function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
+  const { segment, chosen, among, onChange, role = 'tab', size, onCard } = props;
+  const { value, label, testID, spoken, color = palette.accent } = segment;
+  const restingFill = onCard ? palette.background : palette.surface;
+  // Equal shares of one row, until large text outgrows them and they wrap.
+  const minWidth = `${Math.floor(100 / among)}%` as const;
+  return (
+    <Tappable
+      testID={testID}
+      role={role}
+      aria-label={spoken}
+      {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+      onPress={() => onChange(value)}
+      style={[styles.segment, { minWidth, backgroundColor: chosen ? color : restingFill }]}
+    >
+      <AppText bold centered size={size} color={chosen ? palette.onFill : color}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const MemoSegmentButton = memo(SegmentButton) as typeof SegmentButton;
 
 const styles = StyleSheet.create({
   track: {

@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { type Cue, openSpeaker, type Speaker } from '@/services/device/sounds';
 import { useStore } from '@/store';
 
+import { afterPaint } from './afterPaint';
+
 /** Holds the sounds ready while a screen is open, unless sound is off. */
 export function useSounds(): (cue: Cue) => void {
   const soundOn = useStore((state) => state.settings.soundOn);
@@ -10,8 +12,9 @@ export function useSounds(): (cue: Cue) => void {
 
   useEffect(() => {
     if (!soundOn) return;
-    speaker.current = openSpeaker();
+    const cancel = afterPaint(() => (speaker.current = openSpeaker()));
     return () => {
+      cancel();
       speaker.current?.release();
       speaker.current = null;
     };

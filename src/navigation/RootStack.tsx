@@ -1,14 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { Mishap } from '@/components/Mishap';
+import { HomeScreen } from '@/screens/HomeScreen';
 import { palette } from '@/theme';
 
-import type { RootStackParamList, RouteName } from './routes';
-import { ROUTE_NAMES, SCREENS } from './screenTable';
-import { warmUp } from './warmUp';
+import { LaterScreen, LaterScreensLoader } from './LaterScreen';
+import { LATER_ROUTES, type RootStackParamList, type RouteName } from './routes';
 import { webAddresses } from './webAddresses';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -17,8 +17,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const DRAG_SCREENS: RouteName[] = ['PickPrimes', 'PickComposites', 'Guided'];
 
 export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
-  useEffect(warmUp, []);
-
   return (
     <NavigationContainer
       linking={webAddresses}
@@ -39,15 +37,17 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
           </ErrorBoundary>
         )}
       >
-        {ROUTE_NAMES.map((name) => (
+        <Stack.Screen name="Home" component={HomeScreen} />
+        {LATER_ROUTES.map((name) => (
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={SCREENS[name]}
+            component={LaterScreen}
             options={{ gestureEnabled: !DRAG_SCREENS.includes(name) }}
           />
         ))}
       </Stack.Navigator>
+      <LaterScreensLoader />
     </NavigationContainer>
   );
 }

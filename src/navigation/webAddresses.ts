@@ -1,8 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import type { RootStackParamList } from './routes';
-import { ROUTE_NAMES } from './screenTable';
+import { LATER_ROUTES, type RootStackParamList } from './routes';
 
 /**
  * Gives each screen an address, which makes the browser's Back and reload work. The screen is in
@@ -17,8 +16,8 @@ export const webAddresses: LinkingOptions<RootStackParamList> = {
   },
   getStateFromPath: (path) => {
     const query = new URLSearchParams(path.split('?')[1]);
-    const name = ROUTE_NAMES.find((known) => known === query.get('screen')) ?? 'Home';
-    if (name === 'Home') return { routes: [{ name }] };
+    const name = LATER_ROUTES.find((known) => known === query.get('screen'));
+    if (!name) return { routes: [{ name: 'Home' }] };
     if (name !== 'Factorization') return { routes: [{ name: 'Home' }, { name }] };
     const params = { n: query.get('n') ?? '' };
     return { routes: [{ name: 'Home' }, { name: 'Chart' }, { name, params }] };

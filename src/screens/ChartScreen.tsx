@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { PICTURE_INSET, PictureCard } from '@/components/Card';
+import { ChartCaption } from '@/components/chart/ChartCaption';
 import { NeitherTag } from '@/components/chart/NeitherTag';
 import { ViewSelector } from '@/components/chart/ViewSelector';
 import { clamp } from '@/components/geometry';
 import type { FillTone } from '@/components/grid/GridFill';
 import { COLUMNS } from '@/components/grid/gridShapes';
 import { HundredGrid } from '@/components/grid/HundredGrid';
-import { ChartCaption } from '@/components/chart/ChartCaption';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useMoves } from '@/hooks/useMoves';
 import { useViewport, type Viewport } from '@/hooks/useViewport';
@@ -39,6 +39,15 @@ function fitChart(viewport: Viewport): { pitch: number; spare: number } {
 }
 
 export function ChartScreen(): ReactNode {
+  return (
+    <ScreenFrame title="Chart">
+      <Chart />
+    </ScreenFrame>
+  );
+}
+
+/** Apart from its frame, so that a switch of view redraws only what changes. */
+function Chart(): ReactNode {
   const { open } = useMoves();
   const viewport = useViewport();
   const { pitch, spare } = fitChart(viewport);
@@ -59,7 +68,7 @@ export function ChartScreen(): ReactNode {
   });
 
   return (
-    <ScreenFrame title="Chart">
+    <>
       <ViewSelector view={view} onChange={showView} />
       <PictureCard style={styles.chart}>
         <NeitherTag pitch={pitch} />
@@ -78,7 +87,7 @@ export function ChartScreen(): ReactNode {
         tone={tone}
         large={spare >= LARGE_CAPTION_ROOM * viewport.zoom}
       />
-    </ScreenFrame>
+    </>
   );
 }
 

@@ -4,8 +4,7 @@ export const springs = {
 } as const;
 
 export const timings = {
-  shakeBeat: 55,
-  lift: 100,
+  shake: 420,
   appear: 240,
   sweep: 520,
 } as const;

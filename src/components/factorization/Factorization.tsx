@@ -45,14 +45,10 @@ export function Factorization({ n, stepMs, width, height }: FactorizationProps):
     width: width - 2 * PICTURE_INSET,
     height: Math.max(LEAST_PICTURE_HEIGHT, Math.floor(height - around - 2 * PICTURE_INSET)),
   };
-  const tabs = useMemo(
-    () => <Segments label="Method" segments={FORMS} value={form} onChange={setForm} />,
-    [form]
-  );
 
   return (
     <>
-      {tabs}
+      <Segments label="Method" segments={FORMS} value={form} onChange={setForm} />
       <PictureCard testID="picture">
         {form === 'tree' ? (
           <FactorTree tree={factorTree(n, player.step)} stepMs={stepMs} withNotes {...picture} />

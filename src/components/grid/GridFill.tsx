@@ -1,15 +1,12 @@
-import { memo } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { useEntrance } from '@/hooks/useEntrance';
-import { palette, timings } from '@/theme';
+import { afterPaint } from '@/hooks/afterPaint';
+import { palette } from '@/theme';
 
 import { ringOf } from '../Disc';
-import { circleRadius, circlesPath, COLUMNS, sweptPath } from './gridShapes';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+import { circleRadius, circlesPath, COLUMNS } from './gridShapes';
 
 export type FillTone = 'prime' | 'composite' | 'accent';
 
@@ -19,13 +16,21 @@ interface GridFillProps {
   pitch: number;
 }
 
-/** Fills circles in counting order. Each set of numbers needs its own `key`, and sweeps once. */
+/** A pale wash answers the tap at once; the full colour then sweeps over it in counting order. */
 export const GridFill = memo(function GridFill({ numbers, tone, pitch }: GridFillProps) {
   const outer = circleRadius(pitch);
   const ring = ringOf(outer);
   const radius = tone === 'prime' ? ring.coreRadius : outer;
-  const progress = useEntrance(numbers.length > 1, timings.sweep);
-  const sweep = useAnimatedProps(() => ({ d: sweptPath(numbers, pitch, radius, progress.get()) }));
+  // The old sweep goes with the old numbers, and a new one starts once the wash is on the screen.
+  const [washed, setWashed] = useState<readonly number[]>();
+  useEffect(() => afterPaint(() => setWashed(numbers)), [numbers]);
+
+  function sweep(): ReactNode {
+    // Loaded here, so that the chart can open before the animation library has warmed up.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const { Sweep }: typeof import('./Sweep') = require('./Sweep');
+    return <Sweep numbers={numbers} color={palette[tone]} pitch={pitch} radius={radius} />;
+  }
 
   return (
     <Svg width={pitch * COLUMNS} height={pitch * COLUMNS} style={StyleSheet.absoluteFill}>
@@ -37,9 +42,8 @@ export const GridFill = memo(function GridFill({ numbers, tone, pitch }: GridFil
           strokeWidth={ring.width}
         />
       )}
-      {/* A first wash keeps the white numbers readable until the sweep arrives. */}
       <Path d={circlesPath(numbers, pitch, radius)} fill={palette[tone]} fillOpacity={0.4} />
-      <AnimatedPath testID="grid-fill" animatedProps={sweep} fill={palette[tone]} />
+      {washed === numbers && sweep()}
     </Svg>
   );
 });

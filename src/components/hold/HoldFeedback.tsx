@@ -1,13 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { Easing, StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useEntrance } from '@/hooks/useEntrance';
 import type { Hold } from '@/hooks/useHold';
 import { palette, timings } from '@/theme';
 
@@ -16,7 +12,8 @@ import { centeredAt } from '../geometry';
 /** Wider than a fingertip, so that the ring shows round it. */
 const SMALLEST_RING = 92;
 
-const SHAKE = [-8, 8, -6, 6, 0];
+const SHAKE_SWINGS = 3;
+const SHAKE_REACH = 10;
 
 interface HoldFeedbackProps extends PropsWithChildren {
   hold: Hold;
@@ -27,23 +24,13 @@ interface HoldFeedbackProps extends PropsWithChildren {
 /** The ring that fills during a hold, and the shake of a prime that will not split. */
 export function HoldFeedback({ hold, size, children }: HoldFeedbackProps): ReactNode {
   const { holding, holdMs, refusals } = hold;
-  const offset = useSharedValue(0);
-  const shake = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const ring = Math.max(SMALLEST_RING, size + 28);
 
-  useEffect(() => {
-    if (refusals === 0) return;
-    offset.set(withSequence(...SHAKE.map((to) => withTiming(to, { duration: timings.shakeBeat }))));
-  }, [refusals, offset]);
-
   return (
-    <Animated.View style={shake}>
-      {children}
+    <View style={styles.untouchable}>
+      {refusals > 0 ? <Shake key={refusals}>{children}</Shake> : children}
       {holding && (
-        <View
-          testID="hold-ring"
-          style={[styles.ring, centeredAt({ x: size / 2, y: size / 2 }, ring)]}
-        >
+        <View testID="hold-ring" style={centeredAt({ x: size / 2, y: size / 2 }, ring)}>
           <AnimatedCircularProgress
             size={ring}
             width={8}
@@ -57,8 +44,23 @@ export function HoldFeedback({ hold, size, children }: HoldFeedbackProps): React
           />
         </View>
       )}
+    </View>
+  );
+}
+
+/** Shakes once, when it appears. */
+function Shake({ children }: PropsWithChildren): ReactNode {
+  const progress = useEntrance(true, timings.shake);
+  const shake = useAnimatedStyle(() => {
+    const swing = Math.sin(progress.get() * 2 * Math.PI * SHAKE_SWINGS);
+    return { transform: [{ translateX: SHAKE_REACH * swing * (1 - progress.get()) }] };
+  });
+  return (
+    <Animated.View testID="shake" style={shake}>
+      {children}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ ring: { pointerEvents: 'none' } });
+// Touches belong to the control round this, which stays put while its content is swapped.
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useRowsInBatches } from '@/hooks/useRowsInBatches';
 import { useViewport } from '@/hooks/useViewport';
 import { type NumberPair, suggestPair } from '@/services/activities/suggestPair';
 import type { SavedPair } from '@/services/records/pairs';
@@ -75,12 +76,13 @@ const SavedPairs = memo(function SavedPairs({
   saved,
   onChange,
 }: Pick<PairChooserProps, 'saved' | 'onChange'>) {
+  const drawn = useRowsInBatches(saved.length);
   return (
     <ScrollView horizontal contentContainerStyle={styles.saved}>
       <AppText size="sm" color={palette.muted}>
         Saved
       </AppText>
-      {saved.map(({ id, a, b, label }) => (
+      {saved.slice(0, drawn).map(({ id, a, b, label }) => (
         <Tappable
           key={id}
           testID={`pair-${a}-${b}`}

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { datetimeRegex, z } from 'zod/v3';
 
 import type { StorageKey } from './storage';
 
@@ -14,7 +14,8 @@ export interface RecordFormat<T> {
   salvage: (stored: unknown) => Salvage<T>;
 }
 
-export const timestampSchema = z.string().datetime({ offset: true });
+// `.datetime()` would build this pattern again for every value, which slows a full launch.
+export const timestampSchema = z.string().regex(datetimeRegex({ offset: true }));
 
 /** Keeps each record that fits the schema, and the first of any that share an id. */
 export function salvageList<T extends { id: string }>(

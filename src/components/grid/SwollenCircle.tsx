@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, space } from '@/theme';
+
+import { Figure } from '../AppText';
+import { Disc } from '../Disc';
+import { centeredAt, clamp } from '../geometry';
+import type { FillTone } from './GridFill';
+import { cellCenter, COLUMNS } from './gridShapes';
+
+/** Wider than a fingertip, so that the pressed circle shows round it. */
+const LEAST_RADIUS = 36;
+
+interface SwollenCircleProps {
+  n: number;
+  pitch: number;
+  /** Null for a circle that is not filled. */
+  tone: FillTone | null;
+}
+
+export function SwollenCircle({ n, pitch, tone }: SwollenCircleProps): ReactNode {
+  const radius = Math.max(LEAST_RADIUS, pitch * 0.8);
+  const center = cellCenter(n, pitch);
+  // It rises a little, so that its number clears the finger, and stays on the screen at the edges.
+  const edge = radius - space.sm;
+  const place = centeredAt(
+    { x: clamp(center.x, edge, pitch * COLUMNS - edge), y: center.y - radius * 0.6 },
+    2 * radius
+  );
+  const fill = n === 1 ? palette.neither : tone && palette[tone];
+  return (
+    <View aria-hidden testID="swollen" style={[styles.swollen, place]}>
+      {tone === 'prime' ? (
+        <Disc value={n} radius={radius} look="prime" />
+      ) : (
+        <View style={[styles.bubble, { backgroundColor: fill ?? palette.tint }]}>
+          <Figure style={{ fontSize: radius * 0.85, color: fill ? palette.onFill : palette.ink }}>
+            {n}
+          </Figure>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  swollen: { pointerEvents: 'none' },
+  bubble: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderRadius: 999,
+    borderColor: palette.surface,
+  },
+});
