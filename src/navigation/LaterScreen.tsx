@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 
+import { afterPaint } from '@/hooks/afterPaint';
+
 import type { LaterName, ScreenProps } from './routes';
 
 type LaterScreens = typeof import('./laterScreens');
@@ -13,10 +15,10 @@ export function LaterScreensLoader(): null {
   const screens = useLaterScreens((state) => state.screens);
   useEffect(() => {
     if (screens) return screens.warmUp();
-    import('./laterScreens').then(
+    return afterPaint(() => import('./laterScreens').then(
       (loaded) => useLaterScreens.setState({ screens: loaded }),
       (failure) => useLaterScreens.setState({ failure })
-    );
+    ));
   }, [screens]);
   return null;
 }
