@@ -62,6 +62,7 @@ module.exports = [
     files: ['src/navigation/*.ts', 'src/__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['src/__tests__/**'], languageOptions: { globals: { jest: 'readonly' } } },
   {
     files: ['*.js', 'plugins/*.js', 'scripts/*.mjs', 'e2e/**'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },

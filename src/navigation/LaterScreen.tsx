@@ -15,10 +15,12 @@ export function LaterScreensLoader(): null {
   const screens = useLaterScreens((state) => state.screens);
   useEffect(() => {
     if (screens) return screens.warmUp();
-    return afterPaint(() => import('./laterScreens').then(
-      (loaded) => useLaterScreens.setState({ screens: loaded }),
-      (failure) => useLaterScreens.setState({ failure })
-    ));
+    return afterPaint(() =>
+      import('./laterScreens').then(
+        (loaded) => useLaterScreens.setState({ screens: loaded }),
+        (failure) => useLaterScreens.setState({ failure })
+      )
+    );
   }, [screens]);
   return null;
 }

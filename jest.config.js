@@ -1,0 +1,25 @@
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/__tests__/**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['/release/'],
+  modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/src/__tests__/support/mocks.ts',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    phone('ios'),
+    phone('android'),
+    { displayName: 'release', testMatch: ['<rootDir>/src/__tests__/release/*.test.ts'] },
+  ],
+};

@@ -1,0 +1,193 @@
+import { newId } from '@/services/device/ids';
+import { summarize } from '@/services/records/attempts';
+import { buildStore } from '@/store/buildStore';
+
+import { attempts, pair, settings } from '../../../e2e/support/samples';
+import released from '../fixtures/stored-1.json';
+import { memoryStorage } from '../support/memoryStorage';
+
+const writesToEnd = () => new Promise((resolve) => setTimeout(resolve));
+
+async function launch(storage) {
+  const store = buildStore(storage, newId);
+  await store.getState().load();
+  await writesToEnd();
+  return store.getState;
+}
+
+const played = (changes) => ({ ...attempts(1)[0], id: newId(), ...changes });
+const countOf = (app, activity = 'pickPrimes') => summarize(app().attempts, activity).count;
+
+test('a fresh install has defaults, no notice and writes nothing', async () => {
+  const storage = memoryStorage();
+  const app = await launch(storage);
+  expect(app()).toMatchObject({
+    settings: settings(),
+    pairs: [],
+    attempts: [],
+    loadTrouble: false,
+  });
+  expect(storage.writes).toEqual([]);
+});
+
+test('what the first release stored loads whole', async () => {
+  const app = await launch(memoryStorage(released));
+  expect(app()).toMatchObject({ ...released, loadTrouble: false });
+  expect(summarize(app().attempts, 'pickPrimes')).toMatchObject({ count: 42, bestStars: 3 });
+});
+
+test('only the changed key is written, and it is there after a restart', async () => {
+  const storage = memoryStorage();
+  await (await launch(storage))().savePair({ a: 30, b: 20, label: null });
+  expect(storage.writes).toEqual(['pairs']);
+  const [saved] = (await launch(storage))().pairs;
+  expect(saved).toMatchObject({ a: 30, b: 20 });
+  expect(saved.id).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
+});
+
+test('nothing is written before loading ends, and an early change is kept', async () => {
+  const storage = memoryStorage({ settings: settings({ holdMs: 1500 }) });
+  const store = buildStore(storage, newId);
+  await store.getState().changeSettings({ soundOn: false });
+  expect(storage.writes).toEqual([]);
+  await store.getState().load();
+  await writesToEnd();
+  expect(storage.peek('settings')).toEqual(settings({ holdMs: 1500, soundOn: false }));
+});
+
+describe('damaged data', () => {
+  const CUT_OFF = JSON.stringify(released.attempts).slice(0, 150);
+
+  describe.each(['settings', 'pairs', 'attempts'])('in %s', (key) => {
+    test.each([CUT_OFF, '', 'null', '42', '"text"', '{"a":1}', '[[]]'])(
+      'case %# costs only that key, and is noticed once',
+      async (text) => {
+        const storage = memoryStorage({ ...released, [key]: text });
+        const fresh = key === 'settings' ? settings() : [];
+        expect((await launch(storage))()).toMatchObject({
+          ...released,
+          [key]: fresh,
+          loadTrouble: true,
+        });
+        expect((await launch(storage))().loadTrouble).toBe(false);
+      }
+    );
+  });
+
+  test('one bad record or setting leaves the good ones', async () => {
+    const [good, other] = released.attempts;
+    const storage = memoryStorage({
+      settings: { ...released.settings, holdMs: 5 },
+      pairs: [pair(1, 200), released.pairs[0], null, released.pairs[0]],
+      attempts: [good, played({ stars: 9 }), played({ startedAt: '2027-02-31T00:00:00Z' }), other],
+    });
+    const kept = {
+      settings: { ...released.settings, holdMs: 1000 },
+      pairs: [released.pairs[0]],
+      attempts: [good, other],
+    };
+    expect((await launch(storage))()).toMatchObject({ ...kept, loadTrouble: true });
+    expect((await launch(storage))()).toMatchObject({ ...kept, loadTrouble: false });
+  });
+});
+
+describe('a key whose read failed', () => {
+  async function launchUnread() {
+    const storage = memoryStorage(released);
+    storage.failReads = true;
+    return { storage, app: await launch(storage) };
+  }
+
+  test('gives defaults and the notice, and is left alone while it stays unreadable', async () => {
+    const { storage, app } = await launchUnread();
+    expect(app()).toMatchObject({ settings: settings(), attempts: [], loadTrouble: true });
+    await app().saveAttempt(played());
+    expect(countOf(app)).toBe(1);
+    expect(storage.writes).toEqual([]);
+  });
+
+  test('is merged with what happened meanwhile once it can be read', async () => {
+    const { storage, app } = await launchUnread();
+    await app().saveAttempt(played());
+    await app().savePair({ a: 4, b: 6, label: null });
+    await app().changeSettings({ animSpeed: 'normal' });
+    storage.failReads = false;
+    await app().saveAttempt(played());
+    for (const state of [app, await launch(storage)]) {
+      expect(countOf(state)).toBe(44);
+      expect(state().pairs.map(({ a }) => a)).toEqual([30, 7, 4]);
+      expect(state().settings).toEqual({ ...released.settings, animSpeed: 'normal' });
+    }
+  });
+
+  test('is still cleared by "Clear all progress"', async () => {
+    const { storage, app } = await launchUnread();
+    await app().clearAttempts();
+    expect(storage.peek('attempts')).toBeNull();
+    expect(storage.peek('pairs')).toEqual(released.pairs);
+  });
+});
+
+describe('writes', () => {
+  test('one that fails is retried once', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    storage.failingWrites = 1;
+    await app().changeSettings({ soundOn: false });
+    expect(storage.peek('settings').soundOn).toBe(false);
+  });
+
+  test('one that fails twice is dropped silently, and the next write catches up', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    storage.failingWrites = 2;
+    await app().saveAttempt(played());
+    expect(storage.writes).toEqual(['attempts', 'attempts']);
+    expect([storage.peek('attempts'), app().loadTrouble]).toEqual([null, false]);
+    await app().changeSettings({ soundOn: false });
+    expect(storage.peek('attempts')).toHaveLength(1);
+  });
+
+  test('a slow write and its retry cannot overtake a later one', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    storage.writeDelays = [30, 30];
+    storage.failingWrites = 1;
+    const slow = app().saveAttempt(played());
+    await writesToEnd();
+    await Promise.all([slow, app().clearAttempts()]);
+    expect(storage.peek('attempts')).toBeNull();
+  });
+});
+
+describe('the cap on attempts', () => {
+  test('10,000 attempts without serials are counted exactly and then stored small', async () => {
+    const many = attempts(10_000);
+    many[5] = { ...many[5], stars: 3 };
+    const storage = memoryStorage({ attempts: many });
+    await (await launch(storage))().saveAttempt(played());
+    const app = await launch(storage);
+    expect(summarize(app().attempts, 'pickPrimes')).toMatchObject({ count: 2001, bestStars: 3 });
+    expect(countOf(app, 'guided')).toBe(2000);
+    expect(storage.peek('attempts')).toHaveLength(101);
+  });
+
+  test('the newest 20 stay newest first, even when the clock goes back', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    const backwards = attempts(3000).reverse();
+    for (const { id, startedAt } of backwards) void app().saveAttempt(played({ id, startedAt }));
+    await writesToEnd();
+    const { count, recent } = summarize((await launch(storage))().attempts, 'pickPrimes');
+    expect(count).toBe(3000);
+    expect(recent.map(({ id }) => id)).toEqual(attempts(20).map(({ id }) => id));
+  });
+
+  test('saving an attempt again updates it and does not count it twice', async () => {
+    const app = await launch(memoryStorage());
+    const unfinished = played({ completed: false, stars: 0 });
+    await app().saveAttempt(unfinished);
+    await app().saveAttempt({ ...unfinished, completed: true, stars: 3 });
+    expect(summarize(app().attempts, 'pickPrimes')).toMatchObject({ count: 1, bestStars: 3 });
+  });
+});
