@@ -46,6 +46,7 @@ module.exports = [
     ignores: ['src/__tests__/**'],
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      // This rule skips imports of types, so `npm run lint` also runs madge, which follows them.
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',

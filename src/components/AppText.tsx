@@ -11,6 +11,8 @@ interface AppTextProps extends TextProps {
   bold?: boolean;
   centered?: boolean;
   heading?: 1 | 2;
+  /** How far the device's text size may enlarge it, for text in a bar that never scrolls away. */
+  mostGrowth?: number;
 }
 
 export function AppText({
@@ -19,6 +21,7 @@ export function AppText({
   bold,
   centered,
   heading,
+  mostGrowth,
   style,
   ...rest
 }: AppTextProps): ReactNode {
@@ -27,6 +30,7 @@ export function AppText({
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(mostGrowth && { maxFontSizeMultiplier: mostGrowth, dataSet: { mostGrowth } })}
       style={[
         bold || heading ? styles.bold : styles.regular,
         centered && styles.centered,
@@ -38,9 +42,17 @@ export function AppText({
   );
 }
 
-/** A number inside a picture. It is sized with the picture, not with the device's text size. */
+/**
+ * For text that is sized with its picture, not with the device's text size. The data attribute
+ * lets the browser tests tell it apart when they enlarge the rest.
+ */
+export const PICTURE_TEXT = { allowFontScaling: false, dataSet: { mostGrowth: 1 } };
+
+export const TITLE_GROWTH = 1.25;
+
+/** A number inside a picture. */
 export function Figure({ style, ...rest }: TextProps): ReactNode {
-  return <Text allowFontScaling={false} style={[styles.figure, style]} {...rest} />;
+  return <Text {...PICTURE_TEXT} style={[styles.figure, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -76,7 +76,7 @@ export function IconButton({
     <Tappable {...rest}>
       <Icon size={24 * zoom} color={ink} />
       {label && (
-        <AppText size="xs" bold centered color={ink}>
+        <AppText size="xs" mostGrowth={1.4} bold centered color={ink}>
           {label}
         </AppText>
       )}

@@ -5,7 +5,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useViewport, type Viewport } from '@/hooks/useViewport';
 import { corner, palette, space, TITLE_BAR_HEIGHT } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, TITLE_GROWTH } from './AppText';
 import { IconButton } from './Buttons';
 
 interface DialogProps extends PropsWithChildren {
@@ -48,7 +48,7 @@ export function Dialog({ title, onClose, testID, children }: DialogProps): React
       >
         <View testID={testID} onAccessibilityEscape={onClose} style={[styles.card, { width }]}>
           <View style={styles.top}>
-            <AppText heading={2} size="lg" style={styles.title}>
+            <AppText heading={2} size="lg" mostGrowth={TITLE_GROWTH} style={styles.title}>
               {title}
             </AppText>
             <IconButton testID="close" aria-label="Close" icon={X} onPress={onClose} />

@@ -19,7 +19,7 @@ export function Mishap({ resetErrorBoundary }: FallbackProps): ReactNode {
         <AppText size="md" centered>
           It was nothing you did. Go Home and try again.
         </AppText>
-        <Button testID="go-home" label="Home" onPress={() => resetErrorBoundary()} />
+        <Button testID="mishap-home" label="Home" onPress={() => resetErrorBoundary()} />
       </View>
     </Page>
   );

@@ -6,7 +6,7 @@ import { useMoves } from '@/hooks/useMoves';
 import { useViewport } from '@/hooks/useViewport';
 import { palette, TITLE_BAR_HEIGHT } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, TITLE_GROWTH } from './AppText';
 import { IconButton } from './Buttons';
 
 interface PageProps extends PropsWithChildren {
@@ -59,7 +59,7 @@ export function TitleBar({ title }: { title: string }): ReactNode {
         color={palette.ink}
         onPress={back}
       />
-      <AppText heading={1} size="xl" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText heading={1} size="xl" mostGrowth={TITLE_GROWTH} style={styles.title}>
         {title}
       </AppText>
     </View>
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   column: { alignSelf: 'center' },
   grow: { flexGrow: 1 },
   titleBar: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

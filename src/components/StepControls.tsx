@@ -87,6 +87,6 @@ export function StepControls({ player, playLabel = 'Play' }: StepControlsProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  control: { flexGrow: 1 },
+  control: { flexGrow: 1, minWidth: '19%' },
   main: { borderRadius: corner.md, backgroundColor: palette.accent },
 });

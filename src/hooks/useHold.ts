@@ -6,7 +6,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useInForeground } from './useInForeground';
 
 /** How far a holding finger may wobble. */
-export const WOBBLE = 32;
+const WOBBLE = 32;
 
 export interface HoldOptions {
   holdMs: number;
@@ -22,7 +22,6 @@ export interface Hold {
   refusals: number;
   /** Ends the hold now, for those who cannot hold: keyboards and screen readers. */
   complete: () => void;
-  abandon: () => void;
 }
 
 export function useHold({ holdMs, refuses, onHold }: HoldOptions): Hold {
@@ -58,7 +57,7 @@ export function useHold({ holdMs, refuses, onHold }: HoldOptions): Hold {
     [inForeground, holdMs, track, complete]
   );
 
-  return { gesture, holdMs, holding, refusals, complete, abandon: () => track(false) };
+  return { gesture, holdMs, holding, refusals, complete };
 }
 
 /** Offers the hold in a screen reader's list of actions. */

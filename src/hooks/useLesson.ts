@@ -3,10 +3,11 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FIRST_PAIR, type NumberPair } from '@/services/activities/suggestPair';
 import type { Activity } from '@/services/records/attempts';
 import {
+  type Answers,
   autoPace,
   type Goal,
+  HURRYING_LINE,
   type Method,
-  type Working,
   workOut,
 } from '@/services/teaching/lessonSteps';
 
@@ -16,7 +17,8 @@ import { type StepPlayer, useStepPlayer } from './useStepPlayer';
 interface Lesson {
   pair: NumberPair;
   method: Method;
-  working: Working;
+  line: string;
+  answers: Answers;
   player: StepPlayer;
   choosePair: (pair: NumberPair) => void;
   chooseMethod: (method: Method) => void;
@@ -75,7 +77,9 @@ export function useLesson({ activity, goal, firstMethod, stepMs }: LessonOptions
   return {
     pair,
     method,
-    working,
+    line:
+      playback.playing && script.stepMs < stepMs ? HURRYING_LINE : working.lineAt(playback.step),
+    answers: working.answers,
     player: { ...playback, send: choices.step },
     choosePair: choices.pair,
     chooseMethod: choices.method,

@@ -29,7 +29,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof LESSON_PLANS>):
   const stepMs = useStepMs();
   const saved = useStore((state) => state.pairs);
   const lesson = useLesson({ activity, goal, stepMs, firstMethod: methods[0].value });
-  const { pair, method, working, player } = lesson;
+  const { pair, method, line, answers, player } = lesson;
 
   // On a small phone the tallest pictures do not fit, and their ending is at the bottom.
   const page = useRef<ScrollView>(null);
@@ -38,7 +38,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof LESSON_PLANS>):
     if (nearingEnd) page.current?.scrollToEnd();
   }, [nearingEnd]);
 
-  const answerRoom = answersHeight(working.answers, viewport);
+  const answerRoom = answersHeight(answers, viewport);
   const controlRows = saved.length > 0 ? 4 : 3;
   const around = controlRows * (target + gap) + 4 * messageLine + answerRoom + 3 * gap;
 
@@ -68,7 +68,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof LESSON_PLANS>):
         value={method}
         onChange={lesson.chooseMethod}
       />
-      <Message text={working.lineAt(player.step)} />
+      <Message text={line} />
       <PictureCard testID="picture" style={styles.picture}>
         <MethodPicture
           key={pair.join()}
@@ -81,7 +81,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof LESSON_PLANS>):
         />
       </PictureCard>
       <View style={{ minHeight: answerRoom }}>
-        {player.step === player.lastStep && <AnswerLines answers={working.answers} />}
+        {player.step === player.lastStep && <AnswerLines answers={answers} />}
       </View>
     </ScreenFrame>
   );

@@ -19,6 +19,7 @@ export const palette = {
   composite: '#6D28D9',
   compositeTint: '#EDE9FE',
   neither: '#5F6672',
+  neitherTint: '#C5C8CE',
 
   star: '#FBBF24',
   starEdge: '#B45309',

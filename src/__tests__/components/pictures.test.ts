@@ -44,7 +44,7 @@ test.each([
   ['onFill', 'prime'],
   ['onFill', 'composite'],
   ['onFill', 'accent'],
-  ['onFill', 'neither'],
+  ['ink', 'neitherTint'],
   ['ink', 'wash'],
   ['ink', 'tint'],
   ['composite', 'compositeTint'],

@@ -84,7 +84,7 @@ test('each split is announced on iOS, and left to its live region on Android', a
   const announce = jest.fn();
   AccessibilityInfo.announceForAccessibilityWithOptions = announce;
   await press('home-chart', 'view-composites', 'cell-72', 'step-forward');
-  const words = '72 splits into 2 and 36: it is even.';
+  const words = 'Look at 72: it is even. So 72 = 2 × 36.';
   expect(screen.getByTestId('message')).toHaveTextContent(words);
   expect(announce.mock.calls.some(([text]) => text === words)).toBe(Platform.OS === 'ios');
 });
@@ -150,7 +150,7 @@ test('an error while drawing a screen offers the way Home', async () => {
   });
   await press('home-chart', 'view-composites', 'cell-72');
   expect(screen.getByText('Oops, this page got tangled')).toBeOnTheScreen();
-  await press('go-home');
+  await press('mishap-home');
   expect(screen.getByTestId('home-chart')).toBeOnTheScreen();
   broken.mockRestore();
   quiet.mockRestore();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { explainLeafDrop, guidedAnswers } from '@/services/activities/activityText';
 import { askGateQuestion, opensGate } from '@/services/activities/gate';

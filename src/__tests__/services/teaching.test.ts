@@ -71,7 +71,7 @@ describe('factorization', () => {
 
   test('a screen reader hears the last split and the result in words', () => {
     expect(factorMoment(45, 2).unseen).toBe(
-      '15 splits into 3 and 5: its digits add up to 6. 45 equals 3 to the power of 2, times 5.'
+      'Look at 15: its digits add up to 6. So 15 = 3 × 5. 45 equals 3 to the power of 2, times 5.'
     );
   });
 });

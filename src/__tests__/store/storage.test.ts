@@ -79,7 +79,13 @@ describe('damaged data', () => {
     const storage = memoryStorage({
       settings: { ...released.settings, holdMs: 5 },
       pairs: [pair(1, 200), released.pairs[0], null, released.pairs[0]],
-      attempts: [good, played({ stars: 9 }), played({ startedAt: '2027-02-31T00:00:00Z' }), other],
+      attempts: [
+        good,
+        played({ stars: 9 }),
+        played({ startedAt: '2027-02-31T00:00:00Z' }),
+        played({ startedAt: '2027-02-01T00:00:00+99:99' }),
+        other,
+      ],
     });
     const kept = {
       settings: { ...released.settings, holdMs: 1000 },

@@ -27,7 +27,7 @@ export function ChartCaption({
         <AppText bold size={large ? 'xxl' : undefined} color={palette[tone]}>
           {`${lead}\n`}
         </AppText>
-        {text}
+        {large ? text.replaceAll('. ', '.\n') : text}
       </AppText>
     </View>
   );

@@ -1,10 +1,9 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
-import { WOBBLE } from '@/hooks/useHold';
 import { useInForeground } from '@/hooks/useInForeground';
 import { springs } from '@/theme';
 
@@ -27,22 +26,22 @@ const AT_HOME = { x: 0, y: 0 };
 interface Drag {
   gesture: PanGesture;
   motion: ReturnType<typeof useAnimatedStyle>;
+  /** From the start of a drag until the piece is home again. */
+  inAir: boolean;
   tap: () => void;
 }
 
-/** `onStray` is called when the piece has moved too far to count as held. */
-export function useDrag(board: Board, piece: number, home: Point, onStray?: () => void): Drag {
+export function useDrag(board: Board, piece: number, home: Point): Drag {
   const { circles, aim } = board;
   const inForeground = useInForeground();
+  const [inAir, setInAir] = useState(false);
   const offset = useSharedValue(AT_HOME);
-  // Pan's own translation leaves out the distance it took to start, so the piece would lag.
-  const grip = useSharedValue(AT_HOME);
-  const farthest = useSharedValue(0);
   const lifted = useSharedValue(false);
+  // Pan's own translation leaves out the distance it took to start, so the piece would lag.
+  const grip = useSharedValue({ ...AT_HOME, travelled: false });
   const endedAt = useRef(-Infinity);
   const onBoard = useRef(true);
 
-  const stray = useLatestCallback(() => onStray?.());
   const end = useLatestCallback((zone: Zone, wasTap: boolean) => {
     endedAt.current = performance.now();
     if (!onBoard.current) return;
@@ -59,52 +58,57 @@ export function useDrag(board: Board, piece: number, home: Point, onStray?: () =
     };
   }, [aim]);
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(inForeground)
-        .minDistance(DRAG_AFTER)
-        .maxPointers(1)
-        .onBegin(({ absoluteX, absoluteY }) => {
-          grip.set({ x: absoluteX - offset.get().x, y: absoluteY - offset.get().y });
-          farthest.set(0);
-        })
-        .onStart(() => {
-          lifted.set(true);
-        })
-        .onUpdate(({ absoluteX, absoluteY }) => {
-          const x = absoluteX - grip.get().x;
-          const y = absoluteY - grip.get().y;
-          offset.set({ x, y });
-          aim.set({ x: home.x + x, y: home.y + y });
-          const distance = Math.hypot(x, y);
-          if (distance > WOBBLE && farthest.get() <= WOBBLE) scheduleOnRN(stray);
-          farthest.set(Math.max(distance, farthest.get()));
-        })
-        .onEnd(({ absoluteX, absoluteY }, released) => {
-          const x = absoluteX - grip.get().x;
-          const y = absoluteY - grip.get().y;
-          const zone = released ? zoneAt(circles, { x: home.x + x, y: home.y + y }) : OUTSIDE;
-          const wasTap = released && Math.max(Math.hypot(x, y), farthest.get()) < TAP_SLOP;
-          lifted.set(false);
-          aim.set(null);
-          offset.set(withSpring({ x: 0, y: 0 }, springs.home));
-          scheduleOnRN(end, zone, wasTap);
-        }),
-    [inForeground, circles, home, aim, offset, grip, farthest, lifted, stray, end]
-  );
-
-  const motion = useAnimatedStyle(() => {
-    const { x, y } = offset.get();
-    return {
-      zIndex: lifted.get() ? 4 : x !== 0 || y !== 0 ? 3 : 1,
-      transform: [{ translateX: x }, { translateY: y }, { scale: lifted.get() ? LIFTED_SCALE : 1 }],
+  const gesture = useMemo(() => {
+    const follow = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): Point => {
+      'worklet';
+      const start = grip.get();
+      const x = absoluteX - start.x;
+      const y = absoluteY - start.y;
+      if (!start.travelled && Math.hypot(x, y) > TAP_SLOP) {
+        grip.set({ x: start.x, y: start.y, travelled: true });
+      }
+      offset.set({ x, y });
+      return { x: home.x + x, y: home.y + y };
     };
-  });
+    return Gesture.Pan()
+      .enabled(inForeground)
+      .minDistance(DRAG_AFTER)
+      .maxPointers(1)
+      .onBegin(({ absoluteX, absoluteY }) => {
+        grip.set({ x: absoluteX, y: absoluteY, travelled: false });
+      })
+      .onStart((event) => {
+        lifted.set(true);
+        aim.set(follow(event));
+        scheduleOnRN(setInAir, true);
+      })
+      .onUpdate((event) => {
+        aim.set(follow(event));
+      })
+      .onEnd((event, released) => {
+        const zone = released ? zoneAt(circles, follow(event)) : OUTSIDE;
+        lifted.set(false);
+        aim.set(null);
+        offset.set(
+          withSpring({ x: 0, y: 0 }, springs.home, (arrived) => {
+            if (arrived) scheduleOnRN(setInAir, false);
+          })
+        );
+        scheduleOnRN(end, zone, released && !grip.get().travelled);
+      });
+  }, [inForeground, circles, home, aim, offset, grip, lifted, end]);
+
+  const motion = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y },
+      { scale: lifted.get() ? LIFTED_SCALE : 1 },
+    ],
+  }));
 
   const tap = (): void => {
     if (performance.now() - endedAt.current > CLICK_ECHO_MS) board.pickUp(piece);
   };
 
-  return { gesture, motion, tap };
+  return { gesture, motion, inAir, tap };
 }

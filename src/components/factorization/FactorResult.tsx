@@ -8,7 +8,7 @@ import { countFrom } from '@/services/numbers/range';
 import { speakFactorization, writeFactorization } from '@/services/teaching/factorText';
 import { corner, palette, space } from '@/theme';
 
-import { AppText, Figure } from '../AppText';
+import { AppText, Figure, PICTURE_TEXT } from '../AppText';
 import { PictureCard } from '../Card';
 import { Disc, spokenAs } from '../Disc';
 
@@ -87,7 +87,7 @@ const Gathering = memo(function Gathering({ found, radius, ...power }: Gathering
       {exponent > 1 && (
         <>
           <View style={[styles.brace, { borderColor: color }]} />
-          <AppText testID="gathered" bold centered color={color} allowFontScaling={false}>
+          <AppText testID="gathered" bold centered color={color} {...PICTURE_TEXT}>
             {writePower(power)} = {prime ** exponent}
           </AppText>
         </>

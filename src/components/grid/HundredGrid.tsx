@@ -49,7 +49,7 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
 
   const lookOf = (n: number): CellLook => {
     if (!enabled.includes(n)) return 'disabled';
-    return n === 1 || filled.includes(n) ? 'filled' : 'plain';
+    return filled.includes(n) ? 'filled' : 'plain';
   };
 
   const emptyCircles = useMemo(() => {
@@ -57,7 +57,9 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
     return (
       <Svg width={side} height={side} style={StyleSheet.absoluteFill}>
         <Path d={circlesPath(enabled, pitch, radius)} fill={palette.wash} />
-        {enabled.includes(1) && <Path d={circlesPath([1], pitch, radius)} fill={palette.neither} />}
+        {enabled.includes(1) && (
+          <Path d={circlesPath([1], pitch, radius)} fill={palette.neitherTint} />
+        )}
       </Svg>
     );
   }, [enabled, pitch, side]);

@@ -28,14 +28,14 @@ export function SwollenCircle({ n, pitch, tone }: SwollenCircleProps): ReactNode
     { x: clamp(center.x, edge, pitch * COLUMNS - edge), y: center.y - radius * 0.6 },
     2 * radius
   );
-  const fill = n === 1 ? palette.neither : tone && palette[tone];
+  const fill = tone ? palette[tone] : n === 1 ? palette.neitherTint : palette.tint;
   return (
     <View aria-hidden testID="swollen" style={[styles.swollen, place]}>
       {tone === 'prime' ? (
         <Disc value={n} radius={radius} look="prime" />
       ) : (
-        <View style={[styles.bubble, { backgroundColor: fill ?? palette.tint }]}>
-          <Figure style={{ fontSize: radius * 0.85, color: fill ? palette.onFill : palette.ink }}>
+        <View style={[styles.bubble, { backgroundColor: fill }]}>
+          <Figure style={{ fontSize: radius * 0.85, color: tone ? palette.onFill : palette.ink }}>
             {n}
           </Figure>
         </View>

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useViewport } from '@/hooks/useViewport';
 import { palette, space, TITLE_BAR_HEIGHT } from '@/theme';
 
-import { AppText } from '../AppText';
+import { AppText, TITLE_GROWTH } from '../AppText';
 import { circlePath } from '../geometry';
 import { waistPath } from '../tree/divisionShapes';
 
@@ -23,7 +23,12 @@ export function Brand(): ReactNode {
           strokeWidth={2}
         />
       </Svg>
-      <AppText heading={1} size={roomy ? 'xxl' : 'xl'} style={styles.name}>
+      <AppText
+        heading={1}
+        mostGrowth={TITLE_GROWTH}
+        size={roomy ? 'xxl' : 'xl'}
+        style={styles.name}
+      >
         Prime Cells
       </AppText>
     </View>

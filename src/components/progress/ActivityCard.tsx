@@ -65,7 +65,7 @@ const AttemptRow = memo(function AttemptRow({ attempt }: { attempt: Attempt }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, marginBottom: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, maxWidth: '100%' },
   attempt: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.tint },
 });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { RoundState, SortKind } from '@/services/activities/sortingRound';
 import { palette } from '@/theme';
 
-import { AppText } from '../AppText';
+import { AppText, PICTURE_TEXT } from '../AppText';
 import { useDragBoard } from '../drag/useDragBoard';
 import { ZoneLight } from '../drag/ZoneLight';
 import { centeredAt, circlePath, type Room } from '../geometry';
@@ -43,7 +43,7 @@ export function SortingBoard(props: SortingBoardProps): ReactNode {
           { borderColor: palette[kind] },
         ]}
       >
-        <AppText bold color={palette[kind]} allowFontScaling={false}>
+        <AppText bold color={palette[kind]} {...PICTURE_TEXT}>
           {pickedUp ? 'Tap here' : `${kind}s`}
         </AppText>
       </Pressable>

@@ -110,7 +110,7 @@ function CarriedNumber({ value, places, radius, progress }: Motion & { value: nu
   const ride = useAnimatedStyle(() => {
     const { x, y } = poseAt(places, radius, progress.get());
     return {
-      opacity: interpolate(progress.get(), [0.22, 0.36], [1, 0], 'clamp'),
+      opacity: interpolate(progress.get(), [0.25, 0.34], [1, 0], 'clamp'),
       transform: [{ translateX: x - parent.x }, { translateY: y - parent.y }],
     };
   });

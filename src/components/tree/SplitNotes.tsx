@@ -8,7 +8,7 @@ import { splitReason, writeDivision, writeSplit } from '@/services/teaching/fact
 import { palette, space } from '@/theme';
 
 import { Appear } from '../Appear';
-import { AppText } from '../AppText';
+import { AppText, PICTURE_TEXT } from '../AppText';
 
 interface NoteStyle {
   form: 'product' | 'division';
@@ -43,14 +43,14 @@ const Note = memo(function Note({ value, middle, fresh, form, width }: NoteProps
   const split = splitOf(value);
   return (
     <Appear animate={fresh} style={[styles.note, { width, top: middle - NOTE_HEIGHT / 2 }]}>
-      <AppText testID="split-sum" bold size={roomy ? 'lg' : 'sm'} allowFontScaling={false}>
+      <AppText testID="split-sum" bold size={roomy ? 'lg' : 'sm'} {...PICTURE_TEXT}>
         {form === 'product' ? writeSplit(split) : writeDivision(split)}
       </AppText>
       <AppText
         testID="split-reason"
         size={roomy ? 'sm' : 'xs'}
         color={palette.muted}
-        allowFontScaling={false}
+        {...PICTURE_TEXT}
       >
         {splitReason(split)}
       </AppText>

@@ -35,7 +35,7 @@ export const TreeCell = memo(function TreeCell(props: TreeCellProps) {
   const testID = `node-${kindOf(value)}`;
   const label = `${value}, ${kindOf(value)}${hasSplit ? ', split' : ''}`;
   const numberIn = useAnimatedStyle(() => ({
-    opacity: interpolate(birth.get(), [0.32, 0.48], [0, 1], 'clamp'),
+    opacity: interpolate(birth.get(), [0.34, 0.44], [0, 1], 'clamp'),
   }));
 
   const shape = <DiscShape radius={radius} look={look} />;

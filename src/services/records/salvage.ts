@@ -15,7 +15,10 @@ export interface RecordFormat<T> {
 }
 
 // `.datetime()` would build this pattern again for every value, which slows a full launch.
-export const timestampSchema = z.string().regex(datetimeRegex({ offset: true }));
+export const timestampSchema = z
+  .string()
+  .regex(datetimeRegex({ offset: true }))
+  .refine((text) => !Number.isNaN(Date.parse(text)));
 
 /** Keeps each record that fits the schema, and the first of any that share an id. */
 export function salvageList<T extends { id: string }>(

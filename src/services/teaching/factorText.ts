@@ -36,7 +36,7 @@ export function splitReason({ value, prime, rest }: Split): string {
 }
 
 export function explainSplit(split: Split): string {
-  return `${split.value} splits into ${split.prime} and ${split.rest}: ${splitReason(split)}.`;
+  return `Look at ${split.value}: ${splitReason(split)}. So ${writeSplit(split)}.`;
 }
 
 export function writeFactorization(n: number): string {

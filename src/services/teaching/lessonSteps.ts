@@ -112,6 +112,9 @@ export function workOut(method: Method, a: number, b: number, goal: Goal): Worki
 /** Leaves room for slow frames within the 15 s that the longest list may take. */
 const LONGEST_AUTO_MS = 13_000;
 
+/** Stands in for the steps' own lines when they pass too quickly to be read or spoken. */
+export const HURRYING_LINE = 'Adding to the row that is behind, until the rows meet.';
+
 /** Long lists of multiples speed up. No other method has enough steps to need it. */
 export function autoPace(lastStep: number, stepMs: number): number {
   return Math.min(stepMs, LONGEST_AUTO_MS / lastStep);
