@@ -181,7 +181,7 @@ export class Child {
       .first();
   }
 
-  async placeLeaves() {
+  async placeLeaves(how = 'drag') {
     for (const [source, other, side] of [
       ['a', 'b', 'left'],
       ['b', 'a', 'right'],
@@ -190,7 +190,7 @@ export class Child {
         const before = await this.el(`leaf-${source}`).count();
         const shared = (await this.values(`leaf-${other}`)).includes(value);
         await this.settle(this.leaf(source, value));
-        await this.drag(this.leaf(source, value), `region-${shared ? 'shared' : side}`);
+        await this[how](this.leaf(source, value), `region-${shared ? 'shared' : side}`);
         await expect(this.el(`leaf-${source}`)).toHaveCount(before - 1);
       }
     }

@@ -113,7 +113,7 @@ export const TOUR = {
     for (const [a, b] of pairs) {
       await child.reachDiagram(a, b);
       await stop(`guided-step3-${a}-${b}`);
-      await child.placeLeaves();
+      await child.placeLeaves('tap');
       await child.tap('next');
       await stop(`guided-step4-${a}-${b}`);
       await child.tap('finish');

@@ -1,0 +1,126 @@
+import { pair } from './support/samples';
+import { expect, SIZES, test } from './support/test';
+
+test.use({ viewport: SIZES.small });
+
+test('multiples grow one at a tap, and a new number starts afresh', async ({ child }) => {
+  await child.tap('home-lcmLesson', 'step-forward', 'step-forward');
+  expect(await child.values('chip-plain')).toEqual([12, 24, 18, 36]);
+  await expect(child.el('answer-lcm')).toHaveCount(0);
+  await child.tap('step-forward');
+  expect(await child.values('chip-answer')).toEqual([36, 36]);
+  await child.tap('pick-b');
+  await expect(child.el('choose-1')).toBeDisabled();
+  await child.tap('choose-7');
+  expect(await child.values('chip-plain')).toEqual([12, 7]);
+});
+
+test('Auto lists 99 and 100 up to 9900, and keeps it in view', async ({ child }) => {
+  await child.tap('home-lcmLesson');
+  await child.choose(99, 100);
+  await child.tap('play-pause');
+  await expect(child.el('answer-lcm')).toHaveText('LCM = 9900', { timeout: 60_000 });
+  await expect(child.el('chip-plain')).toHaveCount(197);
+  for (const ringed of await child.el('chip-answer').all())
+    await expect(ringed).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the GCF methods mark what is shared', async ({ child }) => {
+  await child.tap('home-gcfLesson');
+  expect(await child.values('chip-shared')).toEqual([1, 2, 3, 1, 2, 3]);
+  expect(await child.values('chip-answer')).toEqual([6, 6]);
+  await child.choose(64, 96);
+  await child.tap('tab-primes', 'skip');
+  await expect(child.el('prime-pair')).toHaveCount(5);
+  await expect(child.el('answer-gcf')).toHaveText('GCF = 2 × 2 × 2 × 2 × 2 = 32');
+  await expect(child.el('answer-gcf')).toBeInViewport({ ratio: 0.99 });
+  await child.choose(7, 7);
+  expect(await child.values('node-prime')).toEqual([7, 7]);
+  await child.tap('tab-ladder', 'skip');
+  expect(await child.values('ladder-bottom')).toEqual([1, 1]);
+});
+
+test('a visit is saved once, for the last pair answered, if the child chose something', async ({
+  child,
+}) => {
+  await child.tap('home-gcfLesson', 'back', 'home-lcmLesson', 'step-forward', 'back');
+  expect(await child.stored('attempts')).toBeNull();
+  await child.tap('home-lcmLesson', 'skip');
+  await child.choose(4, 6);
+  await child.tap('skip', 'pick-for-me', 'back');
+  expect(await child.stored('attempts')).toMatchObject([
+    { activity: 'lcmLesson', numbers: [4, 6], stars: 3, completed: true },
+  ]);
+});
+
+test.describe('the guided exercise', () => {
+  test('offers only composites, and saves nothing before it starts', async ({ child }) => {
+    await child.launch({ pairs: [pair(20, 30), pair(7, 21)] });
+    await child.tap('home-guided', 'pair-20-30');
+    await expect(child.el('pick-b')).toHaveText('30');
+    await expect(child.el('pair-7-21')).toHaveCount(0);
+    await expect(child.el('hidden-pairs')).toBeVisible();
+    await child.tap('pick-a');
+    await expect(child.el('choose-7')).toBeDisabled();
+    await child.tap('close', 'back');
+    expect(await child.stored('attempts')).toBeNull();
+  });
+
+  test('a tap or a short hold splits nothing, and a held prime is no mistake', async ({
+    child,
+  }) => {
+    await child.tap('home-guided', 'start', 'node-composite');
+    await child.hold('node-composite', 400);
+    await expect(child.el('node-prime')).toHaveCount(0);
+    await child.holdFully('node-composite');
+    await child.settle('node-prime');
+    await child.holdFully('node-prime');
+    await expect(child.el('message')).toContainText('2 is already prime');
+    await child.tap('back');
+    expect(await child.stored('attempts')).toMatchObject([
+      { completed: false, mistakes: 0, stars: 0 },
+    ]);
+  });
+
+  test('a wrong drop bounces and says why; a shared prime takes its twin', async ({ child }) => {
+    await child.reachDiagram(12, 18);
+    const home = await child.center(child.leaf('a', 3));
+    await child.drag(child.leaf('a', 3), 'region-left');
+    await expect(child.el('message')).toHaveText(
+      '18 has a 3 to pair it with, so it goes in Shared.'
+    );
+    await expect.poll(() => child.center(child.leaf('a', 3))).toEqual(home);
+    await child.drag(child.leaf('a', 2), 'back');
+    await expect(child.el('mistakes')).toHaveText('Mistakes: 1');
+    await child.tap(child.leaf('b', 3), 'region-shared');
+    expect(await child.values('leaf-a')).toEqual([2, 2]);
+    expect(await child.values('leaf-b')).toEqual([2, 3]);
+    await child.placeLeaves();
+    await child.el('next').dblclick();
+    await expect(child.el('answer-lcm')).toBeVisible();
+    await child.tap('back');
+    expect(await child.stored('attempts')).toMatchObject([{ completed: true, stars: 2 }]);
+  });
+
+  test('twelve leaves fit with the diagram, and twins dropped together count once', async ({
+    child,
+  }) => {
+    await child.reachDiagram(64, 96);
+    for (const id of [
+      child.el('leaf-a').last(),
+      child.el('leaf-b').last(),
+      'region-left',
+      'next',
+    ]) {
+      await expect(child.el(id)).toBeInViewport({ ratio: 0.99 });
+    }
+    const { x, y } = await child.center('region-shared');
+    await child.carry([
+      [child.leaf('a', 2), { x, y: y - 30 }],
+      [child.leaf('b', 2), { x, y: y + 30 }],
+    ]);
+    await child.lift();
+    await expect(child.el('region-shared')).toHaveAccessibleName('Shared: 2');
+    await expect(child.el('mistakes')).toHaveText('Mistakes: 0');
+  });
+});

@@ -1,0 +1,168 @@
+import { seeded } from './support/maths';
+import { pair } from './support/samples';
+import { expect, SIZES, test } from './support/test';
+
+const ACTIONS = Number(process.env.FUZZ_ACTIONS ?? 400);
+const SEED = Number(process.env.FUZZ_SEED ?? 1);
+const GAMES = ['pickPrimes', 'pickComposites'];
+const TYPED = ['20', ' 030 ', '7', '64', '101', '', '2.5', '<b>🧮</b>'];
+
+/**
+ * Runs in the page. Counts the rounds that were on the screen, as a check on what is stored: a
+ * round begins whenever twelve tiles appear where there were none.
+ */
+function countRounds() {
+  let playing = false;
+  new MutationObserver(() => {
+    const tiles = document.querySelector('[data-testid^="tile-"]');
+    if (tiles && !playing) localStorage.rounds = Number(localStorage.rounds ?? 0) + 1;
+    playing = Boolean(tiles);
+  }).observe(document, { subtree: true, childList: true });
+  const { removeItem } = Storage.prototype;
+  Storage.prototype.removeItem = function (key) {
+    if (key === 'attempts') localStorage.rounds = 0;
+    removeItem.call(this, key);
+  };
+}
+
+/** Runs in the page: the screen's name, and each control that a finger could reach. */
+function look() {
+  const controls = [
+    ...document.querySelectorAll('button:enabled, [role=tab], [role=radio], input'),
+  ];
+  const reachable = controls.flatMap((el) => {
+    const { x, y, width, height } = el.getBoundingClientRect();
+    const point = { x: x + width / 2, y: y + height / 2 };
+    const hit = width > 0 && el.contains(document.elementFromPoint(point.x, point.y));
+    return hit ? [{ id: el.dataset.testid ?? '', point }] : [];
+  });
+  return { screen: new URLSearchParams(location.search).get('screen') ?? 'Home', reachable };
+}
+
+test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, page }) => {
+  test.setTimeout(60_000 + ACTIONS * 600);
+  const random = seeded(SEED);
+  const pick = (items) => items[Math.floor(random() * items.length)];
+  const visited = new Set();
+  const heap = [];
+  let controls = [];
+  let done = 0;
+  let visits = 0;
+
+  // One of each kind first, so that the 100 cells of a grid do not crowd out the tabs.
+  const control = (pattern = /./) => {
+    const matching = controls.filter(({ id }) => pattern.test(id));
+    const pool = matching.length > 0 ? matching : controls;
+    const kindOf = ({ id }) => id.replace(/\d+/g, '');
+    const kind = pick([...new Set(pool.map(kindOf))]);
+    return pick(pool.filter((candidate) => kindOf(candidate) === kind)).point;
+  };
+  const anywhere = () => {
+    const { width, height } = page.viewportSize();
+    return { x: random() * width, y: random() * height };
+  };
+  const move = () => [
+    control(/^(tile|leaf)-/),
+    random() < 0.8 ? control(/^(drop|region)-/) : anywhere(),
+  ];
+  const tap = () => child.hold(control(/^(?!back$)/), 0);
+  const has = (id) => controls.some((candidate) => candidate.id === id);
+
+  /** Does what a random finger would hardly ever do, so that the screens behind it are reached. */
+  async function makeHeadway() {
+    if (has('gate-answer')) {
+      await child.el('gate-answer').fill(`${await child.gateAnswer()}`);
+      await page.keyboard.press('Enter');
+    } else if (has('pair-a')) {
+      for (const field of ['a', 'b', 'label']) await child.el(`pair-${field}`).fill(pick(TYPED));
+      await page.keyboard.press('Enter');
+    } else if (has('next') || has('start')) await child.hold(control(/^(next|start)$/), 0);
+    else if (has('node-composite')) await child.el('node-composite').last().press('Enter');
+    else await child.drag(...move());
+  }
+
+  const MOVES = [
+    [34, tap],
+    [
+      4,
+      async () => {
+        const point = control();
+        for (let taps = 0; taps < 3; taps++) await child.hold(point, 0);
+      },
+    ],
+    [3, () => child.hold(anywhere(), 0)],
+    [26, makeHeadway],
+    [8, () => child.carry([move()], 2).then(() => child.lift())],
+    [7, () => child.carry([move(), move()], 3).then(() => child.lift())],
+    [4, () => child.carry([move()], 3).then(() => child.touch('touchCancel'))],
+    [3, () => child.hold(control(/^(placed|node|tile)-/), pick([300, 1100]))],
+    [2, () => child.hold(control(/^back$/), 0)],
+    [2, () => page.evaluate(() => location.search && history.back())],
+    [2, () => page.setViewportSize(pick(Object.values(SIZES)))],
+    [
+      2,
+      async () => {
+        await child.carry([move()], 2);
+        await child.background(true);
+        await child.background(false);
+        await child.lift();
+      },
+    ],
+    // The second half never reloads, so that a leak has time to show.
+    [1, () => (done < ACTIONS / 2 ? page.reload() : tap())],
+  ].flatMap(([weight, action]) => Array(weight).fill(action));
+
+  async function expectEveryRoundStoredOnce() {
+    const stored = (await child.stored('attempts')) ?? [];
+    const counts = GAMES.map(
+      (game) => stored.find(({ activity }) => activity === game)?.serial ?? 0
+    );
+    expect(counts[0] + counts[1]).toBe((await child.stored('rounds')) ?? 0);
+    expect(new Set(stored.map(({ id }) => id)).size).toBe(stored.length);
+  }
+
+  await page.addInitScript(countRounds);
+  await page.addInitScript(`Math.random = (${seeded})(${SEED})`);
+  await child.launch({ pairs: [pair(4, 6), pair(7, 21)] });
+
+  for (; done < ACTIONS; done++) {
+    let view;
+    await expect(async () => {
+      // A swipe at the edge can take the browser out of the app; a child would open it again.
+      if (new URL(page.url()).pathname !== '/') await child.restart();
+      view = await page.evaluate(look);
+      expect(view.reachable.length, 'the screen has a control').toBeGreaterThan(0);
+    }).toPass({ timeout: 10_000, intervals: [20] });
+    controls = view.reachable;
+    visited.add(view.screen);
+    expect(controls.map(({ id }) => id)).not.toContain('notice-dismiss');
+    expect(has('mishap-home'), 'a screen failed to draw').toBe(false);
+
+    if (has('home-chart')) {
+      await expect(expectEveryRoundStoredOnce).toPass({ timeout: 2000 });
+      if (done > ACTIONS / 2 && done > (heap.at(-1)?.done ?? 0) + ACTIONS / 20) {
+        await child.cdp.send('HeapProfiler.collectGarbage');
+        heap.push({
+          done,
+          megabytes: (await child.cdp.send('Runtime.getHeapUsage')).usedSize / 1e6,
+        });
+      }
+    }
+    const tiles = controls.filter(({ id }) => /^home-(?!privacy)/.test(id));
+    // Taking Home's tiles in turn lets even a short run meet each activity.
+    if (tiles.length > 0 && random() < 0.8)
+      await child.hold(tiles[visits++ % tiles.length].point, 0);
+    else await pick(MOVES)();
+  }
+
+  await child.restart();
+  await expectEveryRoundStoredOnce();
+  await expect(child.el('notice')).toHaveCount(0);
+  console.log(`Screens: ${[...visited]}\nHeap in MB: ${heap.map((at) => at.megabytes.toFixed(1))}`);
+
+  // A short run neither reaches every screen nor gets past compiling the code that it meets.
+  if (ACTIONS >= 2000) {
+    expect(visited.size).toBe(10);
+    expect(heap.at(-1).megabytes).toBeLessThan(heap[heap.length >> 1].megabytes * 1.15);
+  }
+});
