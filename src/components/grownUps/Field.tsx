@@ -7,7 +7,7 @@ import { corner, palette, space, textSize, typeface } from '@/theme';
 import { AppText } from '../AppText';
 import { useSpokenOnIos } from '../Message';
 
-export function Problem({ words, testID }: { words?: string; testID: string }): ReactNode {
+export function FormProblem({ words, testID }: { words?: string; testID: string }): ReactNode {
   useSpokenOnIos(words);
   return (
     words && (
@@ -51,7 +51,7 @@ export function Field({ label, problem, inputRef, button, ...input }: FieldProps
         />
         {button}
       </View>
-      <Problem words={problem} testID={`${input.testID}-problem`} />
+      <FormProblem words={problem} testID={`${input.testID}-problem`} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { PairFields, SavedPair } from '@/services/records/pairs';
 import { space } from '@/theme';
 
 import { Button } from '../Buttons';
-import { Field, Problem } from './Field';
+import { Field, FormProblem } from './Field';
 
 interface PairFormProps {
   pairs: SavedPair[];
@@ -59,7 +59,7 @@ export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormP
         {...field('label')}
         button={<Button testID="pair-save" label={edited ? 'Save' : 'Add'} onPress={submit} />}
       />
-      <Problem testID="pair-problem" words={problems.pair} />
+      <FormProblem testID="pair-problem" words={problems.pair} />
       {edited && (
         <Button testID="pair-cancel" label="Cancel editing" look="quiet" onPress={onCancel} />
       )}

@@ -15,7 +15,7 @@ import {
 } from './guided';
 import type { RoundState, SortKind } from './sortingRound';
 
-export const writeHoldTime = (holdMs: number): string => writeCount(holdMs / 1000, 'second');
+const writeHoldTime = (holdMs: number): string => writeCount(holdMs / 1000, 'second');
 
 export function writeFound({ tiles }: RoundState): string {
   const targets = tiles.filter(({ target }) => target);

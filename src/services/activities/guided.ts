@@ -22,7 +22,7 @@ export interface GuidedState {
 
 export type LeafVerdict = 'fits' | 'otherSide' | 'needsSharing' | 'noPartner';
 
-export const OWN_SIDE = { a: 'left', b: 'right' } as const satisfies Record<Source, Region>;
+const OWN_SIDE = { a: 'left', b: 'right' } as const satisfies Record<Source, Region>;
 
 export function beginGuided(a: number, b: number): GuidedState {
   if (!isComposite(a) || !isComposite(b)) {
