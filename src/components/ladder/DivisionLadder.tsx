@@ -36,7 +36,7 @@ const NOTES_SHARE = 0.52;
 
 function measure(ladder: Ladder, width: number, row: number): Measures {
   const fontSize = Math.round(row * 0.48);
-  const column = fontSize * 2.4;
+  const column = fontSize * (ladder.foot.length > 1 ? 2.9 : 2.4);
   const lineWidth = column * ladder.foot.length + fontSize * 0.4;
   return { row, fontSize, column, lineWidth, bar: (width - lineWidth + row) / 2 };
 }
@@ -60,8 +60,8 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
     <View style={{ width, height }}>
       {rows.slice(0, rungsShown + 1).map((values, index) => (
         <View key={index} style={[styles.row, { top: topOf(index), height: row }]}>
-          {index < rungsShown && (
-            <Bracket divisor={shown[index].divisor} fresh={index >= before} measures={measures} />
+          {(index < rungsShown || rows.length === 1) && (
+            <Bracket divisor={shown[index]?.divisor} fresh={index >= before} measures={measures} />
           )}
           <Values
             values={values}
@@ -88,18 +88,25 @@ interface RowPart {
   measures: Measures;
 }
 
-const Bracket = memo(function Bracket({ divisor, fresh, measures }: RowPart & { divisor: number }) {
+/** Without a divisor it is the empty bracket of two numbers that share no prime. */
+const Bracket = memo(function Bracket({
+  divisor,
+  fresh,
+  measures,
+}: RowPart & { divisor?: number }) {
   const { row, bar, lineWidth } = measures;
   return (
     <Appear animate={fresh} drop={0} style={[styles.part, { left: bar - row }]}>
       <View style={{ width: row }}>
-        <Disc
-          testID="ladder-divisor"
-          {...spokenAs(`${divisor}`)}
-          value={divisor}
-          radius={row * 0.42}
-          look="prime"
-        />
+        {divisor && (
+          <Disc
+            testID="ladder-divisor"
+            {...spokenAs(`${divisor}`)}
+            value={divisor}
+            radius={row * 0.42}
+            look="prime"
+          />
+        )}
       </View>
       <Svg width={lineWidth} height={row}>
         <Path d={`M1 0V${row - 1}H${lineWidth}`} stroke={palette.ink} strokeWidth={2} fill="none" />

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, palette, space } from '@/theme';
+import { useViewport } from '@/hooks/useViewport';
+import { corner, palette } from '@/theme';
 
 import { AppText } from '../AppText';
 import { spokenAs } from '../Disc';
@@ -17,6 +18,7 @@ interface NumberChipProps {
 
 /** A number in a list. Shared ones are filled, and the answer is ringed too. */
 export const NumberChip = memo(function NumberChip({ value, mark, answerName }: NumberChipProps) {
+  const { roomy } = useViewport();
   const words = { plain: '', shared: ', shared', answer: `, ${answerName}` }[mark];
   return (
     <View
@@ -27,7 +29,7 @@ export const NumberChip = memo(function NumberChip({ value, mark, answerName }: 
       <AppText
         bold
         centered
-        size="md"
+        size={roomy ? 'lg' : 'md'}
         color={mark === 'plain' ? palette.ink : palette.onFill}
         style={[styles.chip, mark !== 'plain' && styles.filled]}
       >
@@ -41,7 +43,7 @@ const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderRadius: corner.xl, borderColor: 'transparent' },
   ringed: { borderColor: palette.ink },
   chip: {
-    minWidth: space.xl,
+    minWidth: 36,
     padding: 6,
     overflow: 'hidden',
     borderRadius: corner.lg,

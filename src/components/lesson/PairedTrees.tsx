@@ -32,13 +32,14 @@ export function PairedTrees({ pair, step, stepMs, width, height }: PairedTreesPr
   const treeHeight = Math.max(height - pairingHeight, (grown + 1) * LEVEL_HEIGHT);
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.trees]}>
         {pair.map((n, place) => (
           <FactorTree
             key={place}
             tree={factorTree(n, step)}
             stepMs={stepMs}
-            width={width / 2}
+            sizedFor={grown}
+            width={(width - space.md) / 2}
             height={treeHeight}
           />
         ))}
@@ -93,6 +94,7 @@ function Pairing({ pair, pairsMade, radius }: PairingProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  trees: { gap: space.md },
   pairing: { gap: space.xs, paddingTop: space.xs },
   column: { gap: 2, padding: 2, borderWidth: 2, borderRadius: 999, borderColor: 'transparent' },
   looped: { borderColor: palette.accent, backgroundColor: palette.tint },

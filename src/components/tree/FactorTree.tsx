@@ -19,6 +19,8 @@ interface FactorTreeProps extends Room {
   /** Writes each split's sum and reason beside it. */
   withNotes?: boolean;
   wrapCell?: WrapCell;
+  /** Sizes the cells as for a tree of this many splits, so that two trees can match. */
+  sizedFor?: number;
 }
 
 const LARGEST_RADIUS = 34;
@@ -27,14 +29,14 @@ const notesShare = (levels: number): number => (levels > 3 ? 0.39 : 0.47);
 
 /** Draws a tree's expanded splits. When it gains exactly one, that cell divides. */
 export function FactorTree(props: FactorTreeProps): ReactNode {
-  const { tree, width, height, stepMs, withNotes, wrapCell } = props;
+  const { tree, width, height, stepMs, withNotes, wrapCell, sizedFor = 0 } = props;
   const { zoom } = useViewport();
   const levels = splitCount(tree.value);
   const notesWidth = withNotes && levels > 0 ? width * notesShare(levels) : 0;
-  const layout = useMemo(
-    () => layOutTree(levels, { width: width - notesWidth, height }, LARGEST_RADIUS * zoom),
-    [levels, width, notesWidth, height, zoom]
-  );
+  const layout = useMemo(() => {
+    const room = { width: width - notesWidth, height };
+    return layOutTree(levels, room, layOutTree(sizedFor, room, LARGEST_RADIUS * zoom).radius);
+  }, [levels, sizedFor, width, notesWidth, height, zoom]);
   const splits = openSplits(tree);
   const justDivided = usePreviousCount(splits.length) === splits.length - 1;
   const born = useSharedValue(1);

@@ -8,7 +8,7 @@ export interface Caption {
 }
 
 const THING_TO_NOTICE: Record<ChartView, string> = {
-  primes: 'Just 1 and itself divide a prime. 2 is the only even prime.',
+  primes: 'A prime has exactly two factors, 1 and itself. 2 is the only even prime.',
   composites: 'Each is made of primes. All evens after 2 are here. Tap one to watch it split!',
   mult2: 'Count in 2s. They are the even numbers, and they end in 0, 2, 4, 6 or 8.',
   mult3: 'Count in 3s. Their digits add up to a multiple of 3: for 57, 5 + 7 = 12.',
