@@ -117,7 +117,8 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
     const counts = GAMES.map(
       (game) => stored.find(({ activity }) => activity === game)?.serial ?? 0
     );
-    expect(counts[0] + counts[1]).toBe((await child.stored('rounds')) ?? 0);
+    const rounds = (await child.stored('rounds')) ?? 0;
+    expect(counts[0] + counts[1], `rounds stored after ${done} actions`).toBe(rounds);
     expect(new Set(stored.map(({ id }) => id)).size).toBe(stored.length);
   }
 

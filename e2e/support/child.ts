@@ -116,8 +116,9 @@ export class Child {
 
   async background(hidden) {
     await this.page.evaluate((isHidden) => {
-      const value = isHidden ? 'hidden' : 'visible';
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+      // The real property must come back, or the app would miss the page being closed.
+      if (!isHidden) delete document.visibilityState;
       document.dispatchEvent(new Event('visibilitychange'));
     }, hidden);
   }
