@@ -126,7 +126,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   await page.addInitScript(`Math.random = (${seeded})(${SEED})`);
   await child.launch({ pairs: [pair(4, 6), pair(7, 21)] });
 
-  for (; done < ACTIONS; done++) {
+  async function act() {
     let view;
     await expect(async () => {
       // A swipe at the edge can take the browser out of the app; a child would open it again.
@@ -155,6 +155,11 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
       await child.hold(tiles[visits++ % tiles.length].point, 0);
     else await pick(MOVES)();
   }
+
+  // Outside a step, Playwright searches all earlier calls at each new one, and a long run crawls.
+  await test.step('play', async () => {
+    for (; done < ACTIONS; done++) await act();
+  });
 
   await child.restart();
   await expectEveryRoundStoredOnce();
