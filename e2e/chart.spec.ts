@@ -31,6 +31,36 @@ test('switching mid-sweep leaves only the last view', async ({ child }) => {
   expect(await child.labels('cell-4')).toEqual(['4']);
 });
 
+test('a view shows under the finger, stays after a long press, and goes if it slides off', async ({
+  child,
+}) => {
+  await child.tap('home-chart');
+  await child.carry([['view-mult5', 'cell-95']]);
+  await child.lift();
+  await expect(child.el('message')).toContainText('25 primes');
+
+  await child.press('view-mult7');
+  await expect(child.el('cell-49')).toHaveAttribute('aria-label', '49, multiple of 7');
+  await child.touch('touchCancel');
+  await expect(child.el('cell-49')).toHaveAttribute('aria-label', '49');
+  expect(await child.stored('settings')).toBeNull();
+
+  await child.hold('view-mult11', 1200);
+  await expect(child.el('message')).toContainText('9 multiples of 11');
+  await expect.poll(() => child.stored('settings')).toMatchObject({ lastChartView: 'mult11' });
+});
+
+test('with two fingers on the selector, the later one chooses', async ({ child }) => {
+  await child.tap('home-chart');
+  const [first, second] = [await child.center('view-mult2'), await child.center('view-mult10')];
+  await child.touch('touchStart', first);
+  await child.touch('touchStart', first, second);
+  await child.touch('touchMove', { ...first, x: first.x + 20 }, second);
+  await child.lift();
+  await expect.poll(() => child.stored('settings')).toMatchObject({ lastChartView: 'mult10' });
+  await expect(child.el('message')).toContainText('10 multiples of 10');
+});
+
 test('a pressed circle swells round the finger, and shrinks when the touch is cancelled', async ({
   child,
 }) => {

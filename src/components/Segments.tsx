@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { TouchesFor } from '@/hooks/usePreview';
 import { corner, palette, type TextSize } from '@/theme';
 
 import { AppText } from './AppText';
@@ -16,6 +17,8 @@ export interface Segment<Value> {
 
 interface SharedProps<Value> {
   onChange: (value: Value) => void;
+  /** Lets a segment show its choice while it is still being pressed. */
+  touchesFor?: TouchesFor<Value>;
   /** Tabs switch what is shown; radios set something. */
   role?: 'tab' | 'radio';
   size?: TextSize;
@@ -57,7 +60,7 @@ interface SegmentButtonProps<Value> extends SharedProps<Value> {
 }
 
 function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
-  const { segment, chosen, among, onChange, role = 'tab', size, onCard } = props;
+  const { segment, chosen, among, onChange, touchesFor, role = 'tab', size, onCard } = props;
   const { value, label, testID, spoken, color = palette.accent } = segment;
   const restingFill = onCard ? palette.background : palette.surface;
   // Equal shares of one row, until large text outgrows them and they wrap.
@@ -69,6 +72,7 @@ function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
       aria-label={spoken}
       {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
       onPress={() => onChange(value)}
+      {...touchesFor?.(value)}
       style={[styles.segment, { minWidth, backgroundColor: chosen ? color : restingFill }]}
     >
       <AppText bold centered size={size} color={chosen ? palette.onFill : color}>

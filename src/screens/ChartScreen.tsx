@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -12,6 +12,7 @@ import { COLUMNS } from '@/components/grid/gridShapes';
 import { HundredGrid } from '@/components/grid/HundredGrid';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useMoves } from '@/hooks/useMoves';
+import { usePreview } from '@/hooks/usePreview';
 import { useViewport, type Viewport } from '@/hooks/useViewport';
 import {
   circleLabel,
@@ -51,16 +52,18 @@ function Chart(): ReactNode {
   const { open } = useMoves();
   const viewport = useViewport();
   const { pitch, spare } = fitChart(viewport);
-  const view = useStore((state) => state.settings.lastChartView);
-  const [tapped, setTapped] = useState<number | null>(null);
-  const filled = useMemo(() => numbersInView(view), [view]);
+  const keptView = useStore((state) => state.settings.lastChartView);
+  const [lastTapped, setTapped] = useState<number | null>(null);
 
-  const tone = TONES[view] ?? 'accent';
-
-  const showView = useCallback((lastChartView: ChartView) => {
+  const keepView = useLatestCallback((lastChartView: ChartView) => {
     setTapped(null);
-    void useStore.getState().changeSettings({ lastChartView });
-  }, []);
+    if (lastChartView !== keptView) void useStore.getState().changeSettings({ lastChartView });
+  });
+  const { previewed, touchesFor } = usePreview(keepView);
+  const view = previewed ?? keptView;
+  const tapped = previewed ? null : lastTapped;
+  const filled = useMemo(() => numbersInView(view), [view]);
+  const tone = TONES[view] ?? 'accent';
 
   const tap = useLatestCallback((n: number) => {
     if (opensFactorization(n, view) && !open('Factorization', { n: `${n}` })) return;
@@ -69,7 +72,7 @@ function Chart(): ReactNode {
 
   return (
     <>
-      <ViewSelector view={view} onChange={showView} />
+      <ViewSelector value={view} onChange={keepView} touchesFor={touchesFor} />
       <PictureCard style={styles.chart}>
         <NeitherTag pitch={pitch} />
         <HundredGrid

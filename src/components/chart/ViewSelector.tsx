@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { TouchesFor } from '@/hooks/usePreview';
 import { viewName } from '@/services/teaching/chartText';
 import { CHART_VIEWS, type ChartView, multipleBase } from '@/services/teaching/chartViews';
 import { corner, palette, space } from '@/theme';
@@ -21,21 +22,15 @@ const MULTIPLES: Segment<ChartView>[] = CHART_VIEWS.filter(multipleBase).map((vi
 }));
 
 interface ViewSelectorProps {
-  view: ChartView;
+  value: ChartView;
   onChange: (view: ChartView) => void;
+  touchesFor: TouchesFor<ChartView>;
 }
 
-export const ViewSelector = memo(function ViewSelector({ view, onChange }: ViewSelectorProps) {
+export const ViewSelector = memo(function ViewSelector(props: ViewSelectorProps) {
   return (
     <View style={styles.card}>
-      <Segments
-        label="Kinds of number"
-        size="md"
-        onCard
-        segments={KINDS}
-        value={view}
-        onChange={onChange}
-      />
+      <Segments label="Kinds of number" size="md" onCard segments={KINDS} {...props} />
       <View style={styles.divider}>
         <View style={styles.rule} />
         <AppText size="sm" color={palette.muted}>
@@ -43,14 +38,7 @@ export const ViewSelector = memo(function ViewSelector({ view, onChange }: ViewS
         </AppText>
         <View style={styles.rule} />
       </View>
-      <Segments
-        label="Multiples"
-        size="lg"
-        onCard
-        segments={MULTIPLES}
-        value={view}
-        onChange={onChange}
-      />
+      <Segments label="Multiples" size="lg" onCard segments={MULTIPLES} {...props} />
     </View>
   );
 });

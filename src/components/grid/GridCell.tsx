@@ -54,6 +54,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
+    // A positioned element is a paint layer of its own in a browser.
+    position: 'static',
     textAlign: 'center',
     fontFamily: typeface.regular,
     includeFontPadding: false,
