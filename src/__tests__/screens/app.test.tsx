@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Audio } from 'expo-av';
-import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Platform, StyleSheet } from 'react-native';
 
 import * as factorStory from '@/services/teaching/factorStory';
 import { useStore } from '@/store';
+import { palette } from '@/theme';
 
 import App from '../../../App';
 import { prime } from '../../../e2e/support/maths';
@@ -68,6 +69,21 @@ test('72 divides once every 0.6 s, and the ladder keeps step', async () => {
   await wait(1200);
   expect(values('ladder-divisor')).toEqual([2, 2, 2, 3, 3]);
   expect(screen.getByTestId('result')).toHaveTextContent('72 = 2³ × 3²');
+});
+
+test('the result lights its primes as their cells turn green, and at once on Skip', async () => {
+  const lit = () =>
+    StyleSheet.flatten(screen.getByTestId('gathered').props.style).color === palette.prime;
+  await press('home-chart', 'view-composites', 'cell-4');
+  await wait(540);
+  await wait(300);
+  expect([values('node-prime'), lit()]).toEqual([[2, 2], false]);
+  await wait(200);
+  expect(lit()).toBe(true);
+  await press('step-back');
+  expect(lit()).toBe(false);
+  await press('back', 'cell-8', 'skip');
+  expect(lit()).toBe(true);
 });
 
 test('leaving mid-split stops every timer', async () => {

@@ -1,31 +1,37 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { useTrailingStep } from '@/hooks/useTrailingStep';
 import { useViewport, type Viewport } from '@/hooks/useViewport';
 import { type Power, powersOf, writePower } from '@/services/numbers/notation';
 import { isPrime, primeFactors } from '@/services/numbers/primes';
 import { countFrom } from '@/services/numbers/range';
+import { primesFoundBy } from '@/services/teaching/factorStory';
 import { speakFactorization, writeFactorization } from '@/services/teaching/factorText';
 import { corner, palette, space } from '@/theme';
 
 import { AppText, Figure, PICTURE_TEXT } from '../AppText';
 import { PictureCard } from '../Card';
 import { Disc, spokenAs } from '../Disc';
+import { clamp } from '../geometry';
 
 export const resultHeight = ({ roomy, zoom }: Viewport): number => (roomy ? 124 : 88) * zoom;
 
 interface FactorResultProps {
   n: number;
-  primesFound: number;
+  step: number;
+  /** How long after a step begins the picture shows its prime. */
+  lagMs: number;
 }
 
 /** Every prime written out, gathered under its power, and then the exponent form. */
-export function FactorResult({ n, primesFound }: FactorResultProps): ReactNode {
+export function FactorResult({ n, step, lagMs }: FactorResultProps): ReactNode {
   const viewport = useViewport();
+  const primesFound = primesFoundBy(n, useTrailingStep(step, lagMs));
   const radius = (viewport.roomy ? 17 : 13) * viewport.zoom;
   const powers = powersOf(n);
   const foundOf = ({ position, exponent }: Power): number =>
-    Math.max(0, Math.min(exponent, primesFound - position));
+    clamp(primesFound - position, 0, exponent);
 
   return (
     <PictureCard style={{ minHeight: resultHeight(viewport) }}>

@@ -5,6 +5,7 @@ import { useViewport } from '@/hooks/useViewport';
 import { factorTree, splitCount } from '@/services/numbers/factorTree';
 import { ladderOf } from '@/services/numbers/ladder';
 import { factorMoment } from '@/services/teaching/factorStory';
+import { DIVISION_SHARE } from '@/theme';
 
 import { PICTURE_INSET, PictureCard } from '../Card';
 import type { Room } from '../geometry';
@@ -12,6 +13,7 @@ import { DivisionLadder } from '../ladder/DivisionLadder';
 import { Message } from '../Message';
 import { type Segment, Segments } from '../Segments';
 import { StepControls } from '../StepControls';
+import { GREEN } from '../tree/divisionShapes';
 import { FactorTree } from '../tree/FactorTree';
 import { FactorResult, resultHeight } from './FactorResult';
 
@@ -57,7 +59,11 @@ export function Factorization({ n, stepMs, width, height }: FactorizationProps):
         )}
       </PictureCard>
       <Message text={message} unseen={unseen} />
-      <FactorResult n={n} primesFound={primesFound} />
+      <FactorResult
+        n={n}
+        step={player.step}
+        lagMs={form === 'tree' ? stepMs * DIVISION_SHARE * GREEN : 0}
+      />
       <StepControls player={player} />
     </>
   );

@@ -7,7 +7,7 @@ import { palette } from '@/theme';
 
 import { DiscBox, DiscNumber, DiscShape, spokenAs } from '../Disc';
 import { centeredAt } from '../geometry';
-import { SNAP } from './divisionShapes';
+import { GREEN, SNAP } from './divisionShapes';
 import { GLOW_RADIUS } from './treeLayout';
 
 export interface CellIdentity {
@@ -64,7 +64,7 @@ function TurningPrime({ radius, birth, children }: TurningPrimeProps): ReactNode
     transform: [{ scale: interpolate(birth.get(), [SNAP, 0.86, 1], [0.7, 1.22, 1], 'clamp') }],
   }));
   const violet = useAnimatedStyle(() => ({
-    opacity: interpolate(birth.get(), [SNAP, 0.82], [1, 0], 'clamp'),
+    opacity: interpolate(birth.get(), [SNAP, GREEN], [1, 0], 'clamp'),
   }));
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -4,6 +4,9 @@ import type { SplitPlaces } from './treeLayout';
 /** The share of a division that passes before the waist snaps. */
 export const SNAP = 0.66;
 
+/** The share that passes before a prime half has turned green. */
+export const GREEN = 0.82;
+
 /** How far each half is from the middle when the waist snaps, in radii. */
 const SNAP_REACH = 1.3;
 

@@ -9,18 +9,23 @@ export interface FactorMoment {
   unseen?: string;
 }
 
-/** Where the factorization of n stands after `step` splits. The last split frees two primes. */
+/** Each split frees one prime, and the last frees two. */
+export const primesFoundBy = (n: number, step: number): number =>
+  step === splitCount(n) ? step + 1 : step;
+
+/** Where the factorization of n stands after `step` splits. */
 export function factorMoment(n: number, step: number): FactorMoment {
   const latest = openSplits(factorTree(n, step)).at(-1);
+  const primesFound = primesFoundBy(n, step);
   if (step === splitCount(n)) {
     return {
-      primesFound: step + 1,
+      primesFound,
       message: closingLine(n),
       unseen: latest && `${explainSplit(latest)} ${speakFactorization(n)}.`,
     };
   }
   return {
-    primesFound: step,
+    primesFound,
     message: latest ? explainSplit(latest) : `What is the smallest prime that goes into ${n}?`,
   };
 }
