@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -11,8 +11,12 @@ import { useStore } from '@/store';
 
 export function ProgressScreen(): ReactNode {
   const attempts = useStore((state) => state.attempts);
-  const rowsDrawn = useRowsInBatches(attempts.length);
-  const lengths = ACTIVITY_IDS.map((activity) => summarize(attempts, activity).recent.length);
+  const rowsDrawn = useRowsInBatches(attempts.length, 10);
+  const summaries = useMemo(
+    () => ACTIVITY_IDS.map((activity) => summarize(attempts, activity)),
+    [attempts]
+  );
+  const lengths = summaries.map(({ recent }) => recent.length);
   const rowsAbove = (index: number): number => lengths.slice(0, index).reduce((a, b) => a + b, 0);
 
   return (
@@ -28,7 +32,7 @@ export function ProgressScreen(): ReactNode {
           <ActivityCard
             key={activity}
             activity={activity}
-            attempts={attempts}
+            summary={summaries[index]}
             rows={clamp(rowsDrawn - rowsAbove(index), 0, lengths[index])}
           />
         ))

@@ -28,7 +28,7 @@ export function PairsSection({
 }: PairsSectionProps): ReactNode {
   const [editedId, setEditedId] = useState<string | null>(null);
   const edited = pairs.find(({ id }) => id === editedId);
-  const rows = useRowsInBatches(pairs.length);
+  const rows = useRowsInBatches(pairs.length, 7);
   return (
     <Section icon={Bookmark} title="Saved pairs">
       <PairForm

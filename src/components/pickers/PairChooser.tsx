@@ -76,7 +76,7 @@ const SavedPairs = memo(function SavedPairs({
   saved,
   onChange,
 }: Pick<PairChooserProps, 'saved' | 'onChange'>) {
-  const drawn = useRowsInBatches(saved.length);
+  const drawn = useRowsInBatches(saved.length, 6);
   return (
     <ScrollView horizontal contentContainerStyle={styles.saved}>
       <AppText size="sm" color={palette.muted}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ACTIVITY_TITLES } from '@/services/activities/titles';
 import { writeCount, writeDuration, writeList } from '@/services/numbers/notation';
-import { type Activity, type Attempt, summarize } from '@/services/records/attempts';
+import type { Activity, ActivitySummary, Attempt } from '@/services/records/attempts';
 import { palette, space } from '@/theme';
 
 import { AppText } from '../AppText';
@@ -13,14 +13,14 @@ import { Stars } from '../Stars';
 
 interface ActivityCardProps {
   activity: Activity;
-  attempts: Attempt[];
+  summary: ActivitySummary;
   /** How many of its recent attempts to draw so far. */
   rows: number;
 }
 
 export const ActivityCard = memo(function ActivityCard(props: ActivityCardProps) {
-  const { activity, attempts, rows } = props;
-  const { count, bestStars, recent } = summarize(attempts, activity);
+  const { activity, summary, rows } = props;
+  const { count, bestStars, recent } = summary;
   return (
     <Card style={styles.card}>
       <AppText heading={2} size="lg">
