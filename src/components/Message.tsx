@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text, View } from 'react-native';
 
 import { useViewport } from '@/hooks/useViewport';
@@ -20,7 +20,7 @@ export function useSpokenOnIos(text: string | undefined): void {
 }
 
 /** Explains a tap, drop, hold or step. It keeps room for two lines, so that nothing moves. */
-export function Message({ text, unseen }: MessageProps): ReactNode {
+export const Message = memo(function Message({ text, unseen }: MessageProps) {
   const { messageLine } = useViewport();
   useSpokenOnIos([unseen, text].filter(Boolean).join(' '));
   return (
@@ -31,7 +31,7 @@ export function Message({ text, unseen }: MessageProps): ReactNode {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   slot: { justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMoves } from '@/hooks/useMoves';
@@ -47,7 +47,7 @@ export function Page({ top, footer, scrollRef, readOnly, children }: PageProps):
   );
 }
 
-export function TitleBar({ title }: { title: string }): ReactNode {
+export const TitleBar = memo(function TitleBar({ title }: { title: string }) {
   const { zoom } = useViewport();
   const { back } = useMoves();
   return (
@@ -61,10 +61,10 @@ export function TitleBar({ title }: { title: string }): ReactNode {
       />
       <AppText heading={1} size="xl" mostGrowth={TITLE_GROWTH} style={styles.title}>
         {title}
-      </AppText>
+      </AppText>{' '}
     </View>
   );
-}
+});
 
 export function ScreenFrame({ title, ...rest }: PageProps & { title: string }): ReactNode {
   return <Page top={<TitleBar title={title} />} {...rest} />;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import { afterCommand, type Playback, type PlaybackCommand } from '@/services/teaching/playback';
 
@@ -44,7 +44,8 @@ export function useStepPlayer(script: Script): StepPlayer {
 
   useEffect(() => {
     if (!running) return;
-    const timer = setInterval(() => send('tick'), script.stepMs);
+    // As a transition, a step is drawn in slices that let frames and taps through.
+    const timer = setInterval(() => startTransition(() => send('tick')), script.stepMs);
     return () => clearInterval(timer);
   }, [running, run.commands, script, send]);
 

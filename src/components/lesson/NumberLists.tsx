@@ -1,10 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { NumberPair } from '@/services/activities/suggestPair';
-import { gcf, lcm } from '@/services/numbers/ladder';
+import { gcf } from '@/services/numbers/ladder';
 import { listMultiples } from '@/services/numbers/multiples';
 import { factorsOf } from '@/services/numbers/primes';
+import { countFrom } from '@/services/numbers/range';
 import { sharedFactors } from '@/services/teaching/lessonSteps';
 import { palette, space } from '@/theme';
 
@@ -22,41 +23,83 @@ function TitledList({ title, children }: PropsWithChildren<{ title: string }>): 
   );
 }
 
+interface MultiplesProps {
+  base: number;
+  count: number;
+  /** Rings the last of them as the LCM. */
+  met: boolean;
+}
+
+/** A row is drawn in stretches of this many, so that adding to a long one is no slower. */
+const STRETCH = 10;
+
+const Stretch = memo(function Stretch({
+  base,
+  first,
+  count,
+  met,
+}: MultiplesProps & { first: number }) {
+  return (
+    <View style={styles.stretch}>
+      {countFrom(first, count).map((times) => (
+        <NumberChip
+          key={times}
+          value={base * times}
+          mark={met && times === count ? 'answer' : 'plain'}
+          answerName="the LCM"
+        />
+      ))}
+    </View>
+  );
+});
+
 /** Keeps its newest entries in view as it grows. */
-function GrowingRow({ testID, children }: PropsWithChildren<{ testID: string }>): ReactNode {
+const GrowingRow = memo(function GrowingRow({
+  base,
+  count,
+  met,
+  testID,
+}: MultiplesProps & { testID: string }) {
   const row = useRef<ScrollView>(null);
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      tabIndex={0}
-      testID={testID}
-      onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
-    >
-      {children}
-    </ScrollView>
+    <TitledList title={`Multiples of ${base}`}>
+      <ScrollView
+        ref={row}
+        horizontal
+        tabIndex={0}
+        testID={testID}
+        onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
+      >
+        {countFrom(0, Math.ceil(count / STRETCH) - 1).map((index) => {
+          const last = Math.min(count, (index + 1) * STRETCH);
+          return (
+            <Stretch
+              key={index}
+              base={base}
+              first={index * STRETCH + 1}
+              count={last}
+              met={met && last === count}
+            />
+          );
+        })}
+      </ScrollView>
+    </TitledList>
   );
-}
+});
 
 export function MultipleRows({ pair, step }: { pair: NumberPair; step: number }): ReactNode {
   const rows = listMultiples(...pair, step);
-  const common = lcm(...pair);
-  const met = rows.every((row) => row.includes(common));
+  const met = rows[0].at(-1) === rows[1].at(-1);
   return (
     <View style={styles.lists}>
       {rows.map((row, place) => (
-        <TitledList key={place} title={`Multiples of ${pair[place]}`}>
-          <GrowingRow testID={`multiples-${place}`}>
-            {row.map((value) => (
-              <NumberChip
-                key={value}
-                value={value}
-                mark={met && value === common ? 'answer' : 'plain'}
-                answerName="the LCM"
-              />
-            ))}
-          </GrowingRow>
-        </TitledList>
+        <GrowingRow
+          key={place}
+          testID={`multiples-${place}`}
+          base={pair[place]}
+          count={row.length}
+          met={met}
+        />
       ))}
     </View>
   );
@@ -88,5 +131,6 @@ export function FactorLists({ pair }: { pair: NumberPair }): ReactNode {
 const styles = StyleSheet.create({
   lists: { alignSelf: 'stretch', gap: space.md, padding: space.sm },
   title: { paddingLeft: space.xs, paddingBottom: space.xs },
+  stretch: { flexDirection: 'row' },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });
