@@ -50,8 +50,7 @@ export function ChartScreen(): ReactNode {
 /** Apart from its frame, so that a switch of view redraws only what changes. */
 function Chart(): ReactNode {
   const { open } = useMoves();
-  const viewport = useViewport();
-  const { pitch, spare } = fitChart(viewport);
+  const { pitch, spare } = fitChart(useViewport());
   const keptView = useStore((state) => state.settings.lastChartView);
   const [lastTapped, setTapped] = useState<number | null>(null);
 
@@ -88,7 +87,7 @@ function Chart(): ReactNode {
       <ChartCaption
         caption={tapped ? tapCaption(tapped, view) : viewCaption(view)}
         tone={tone}
-        large={spare >= LARGE_CAPTION_ROOM * viewport.zoom}
+        large={spare >= LARGE_CAPTION_ROOM}
       />
     </>
   );

@@ -35,7 +35,7 @@ interface FactorizationProps extends Room {
 /** Plays n's factorization as a tree or a ladder. One player drives both, so they keep in step. */
 export function Factorization({ n, stepMs, width, height }: FactorizationProps): ReactNode {
   const viewport = useViewport();
-  const { target, gap, messageLine } = viewport;
+  const { target, gap, messageLine, roomy } = viewport;
   const [form, setForm] = useState<Form>('tree');
   const script = useMemo(() => ({ lastStep: splitCount(n), stepMs, autoplay: true }), [n, stepMs]);
   const player = useStepPlayer(script);
@@ -43,8 +43,9 @@ export function Factorization({ n, stepMs, width, height }: FactorizationProps):
   const { primesFound, message, unseen } = factorMoment(n, player.step);
 
   const around = 2 * target + 2 * messageLine + resultHeight(viewport) + 4 * gap;
+  // Where there is room, a glowing prime stays clear of the card's edge.
   const picture = {
-    width: width - 2 * PICTURE_INSET,
+    width: width - 2 * PICTURE_INSET - (roomy ? 2 * gap : 0),
     height: Math.max(LEAST_PICTURE_HEIGHT, Math.floor(height - around - 2 * PICTURE_INSET)),
   };
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GuidedMoves } from '@/hooks/useGuided';
 import { useViewport } from '@/hooks/useViewport';
-import { guidedAnswers, guidedInstruction } from '@/services/activities/activityText';
+import { guidedAnswers, guidedInstruction, guidedRules } from '@/services/activities/activityText';
 import { canAdvance, type GuidedState, treeInHand } from '@/services/activities/guided';
 import { starsFor } from '@/services/records/attempts';
 import { space } from '@/theme';
@@ -26,11 +26,6 @@ interface GuidedStepsProps {
   stepMs: number;
   onFinish: () => void;
 }
-
-const RULES = {
-  gcf: 'Multiply the shared primes:',
-  lcm: 'Multiply the primes in all three parts:',
-};
 
 export function GuidedSteps({
   state,
@@ -67,7 +62,7 @@ export function GuidedSteps({
         {step === 4 && (
           <>
             <Venn state={state} layout={layOutVenn({ width, height: width })} />
-            <AnswerLines answers={guidedAnswers(state)} rules={RULES} />
+            <AnswerLines answers={guidedAnswers(state)} rules={guidedRules(state)} />
           </>
         )}
       </View>

@@ -11,12 +11,12 @@ import type { Room } from '../geometry';
 import { CellDivision, cellSlot } from './CellDivision';
 import { SplitNotes } from './SplitNotes';
 import { TreeCell, type WrapCell } from './TreeCell';
-import { layOutTree } from './treeLayout';
+import { layOutNotedTree, layOutTree } from './treeLayout';
 
 interface FactorTreeProps extends Room {
   tree: FactorNode;
   stepMs: number;
-  /** Writes each split's sum and reason beside it. */
+  /** Writes each split's sum and reason by it. */
   withNotes?: boolean;
   wrapCell?: WrapCell;
   /** Sizes the cells as for a tree of this many splits, so that two trees can match. */
@@ -24,19 +24,17 @@ interface FactorTreeProps extends Room {
 }
 
 const LARGEST_RADIUS = 34;
-/** A deep tree needs the width itself, and its reasons are short: its numbers are mostly even. */
-const notesShare = (levels: number): number => (levels > 3 ? 0.39 : 0.47);
 
 /** Draws a tree's expanded splits. When it gains exactly one, that cell divides. */
 export function FactorTree(props: FactorTreeProps): ReactNode {
   const { tree, width, height, stepMs, withNotes, wrapCell, sizedFor = 0 } = props;
   const { zoom } = useViewport();
   const levels = splitCount(tree.value);
-  const notesWidth = withNotes && levels > 0 ? width * notesShare(levels) : 0;
   const layout = useMemo(() => {
-    const room = { width: width - notesWidth, height };
+    const room = { width, height };
+    if (withNotes) return layOutNotedTree(levels, room, LARGEST_RADIUS * zoom);
     return layOutTree(levels, room, layOutTree(sizedFor, room, LARGEST_RADIUS * zoom).radius);
-  }, [levels, sizedFor, width, notesWidth, height, zoom]);
+  }, [levels, sizedFor, width, height, withNotes, zoom]);
   const splits = openSplits(tree);
   const justDivided = usePreviousCount(splits.length) === splits.length - 1;
   const born = useSharedValue(1);
@@ -64,13 +62,8 @@ export function FactorTree(props: FactorTreeProps): ReactNode {
           wrapCell={wrapCell}
         />
       ))}
-      {withNotes && (
-        <SplitNotes
-          form="product"
-          values={splits.map(({ value }) => value)}
-          middles={layout.splits.map(({ parent, rest }) => (parent.y + rest.y) / 2)}
-          width={notesWidth}
-        />
+      {layout.notes && (
+        <SplitNotes form="product" values={splits.map(({ value }) => value)} {...layout.notes} />
       )}
     </View>
   );

@@ -13,6 +13,8 @@ import { AppText, PICTURE_TEXT } from '../AppText';
 interface NoteStyle {
   form: 'product' | 'division';
   width: number;
+  /** Centred under the picture, where it has room to be larger. */
+  underneath?: boolean;
 }
 
 interface SplitNotesProps extends NoteStyle {
@@ -22,7 +24,7 @@ interface SplitNotesProps extends NoteStyle {
   middles: number[];
 }
 
-/** The column beside a tree or ladder in which each split leaves its sum and its reason. */
+/** The sum and the reason that each split leaves by its tree or ladder. */
 export function SplitNotes({ values, middles, ...style }: SplitNotesProps): ReactNode {
   const before = usePreviousCount(values.length);
   return values.map((value, index) => (
@@ -38,20 +40,24 @@ interface NoteProps extends NoteStyle {
 
 const NOTE_HEIGHT = 120;
 
-const Note = memo(function Note({ value, middle, fresh, form, width }: NoteProps) {
+/** Of the sum and of the reason, as the room for them grows. */
+const SIZES = [
+  ['sm', 'xs'],
+  ['lg', 'sm'],
+  ['xl', 'md'],
+] as const;
+
+const Note = memo(function Note({ value, middle, fresh, form, width, underneath }: NoteProps) {
   const { roomy } = useViewport();
+  const [sumSize, reasonSize] = SIZES[Number(roomy) + Number(Boolean(underneath))];
+  const text = { ...PICTURE_TEXT, centered: underneath };
   const split = splitOf(value);
   return (
     <Appear animate={fresh} style={[styles.note, { width, top: middle - NOTE_HEIGHT / 2 }]}>
-      <AppText testID="split-sum" bold size={roomy ? 'lg' : 'sm'} {...PICTURE_TEXT}>
+      <AppText testID="split-sum" bold size={sumSize} {...text}>
         {form === 'product' ? writeSplit(split) : writeDivision(split)}
       </AppText>
-      <AppText
-        testID="split-reason"
-        size={roomy ? 'sm' : 'xs'}
-        color={palette.muted}
-        {...PICTURE_TEXT}
-      >
+      <AppText testID="split-reason" size={reasonSize} color={palette.muted} {...text}>
         {splitReason(split)}
       </AppText>
     </Appear>

@@ -12,6 +12,8 @@ export interface TreeLayout {
   radius: number;
   root: Point;
   splits: SplitPlaces[];
+  /** Where each split's sum and reason stand. */
+  notes?: { width: number; middles: number[]; underneath?: boolean };
 }
 
 // All in cell radii.
@@ -46,4 +48,27 @@ export function layOutTree(levels: number, room: Room, largestRadius: number): T
     return { parent: trunk(level), prime: { x: rest.x - gap, y: rest.y }, rest };
   });
   return { radius, root, splits };
+}
+
+/** A deep tree needs the width itself, and its reasons are short: its numbers are mostly even. */
+const notesShare = (levels: number): number => (levels > 3 ? 0.39 : 0.47);
+
+const LONE_SPLIT_GROWTH = 1.4;
+
+/** Notes stand beside their splits. A lone split is drawn large, with its note underneath. */
+export function layOutNotedTree(levels: number, room: Room, largestRadius: number): TreeLayout {
+  const { width, height } = room;
+  if (levels <= 1) {
+    const noteHeight = 1.7 * largestRadius;
+    const above = { width, height: height - noteHeight };
+    const tree = layOutTree(levels, above, LONE_SPLIT_GROWTH * largestRadius);
+    const middles = tree.splits.map(
+      ({ rest }) => rest.y + GLOW_RADIUS * tree.radius + noteHeight / 2
+    );
+    return { ...tree, notes: { width, middles, underneath: true } };
+  }
+  const notesWidth = width * notesShare(levels);
+  const tree = layOutTree(levels, { width: width - notesWidth, height }, largestRadius);
+  const middles = tree.splits.map(({ parent, rest }) => (parent.y + rest.y) / 2);
+  return { ...tree, notes: { width: notesWidth, middles } };
 }

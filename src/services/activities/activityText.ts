@@ -4,7 +4,7 @@ import { isPrime } from '../numbers/primes';
 import { type Region, REGIONS } from '../numbers/sharedPrimes';
 import { gcfFromPrimes, writeAnswer } from '../teaching/answers';
 import { alreadyPrime, explainKind, explainSplit } from '../teaching/factorText';
-import type { Answers } from '../teaching/lessonSteps';
+import type { Answers, Goal } from '../teaching/lessonSteps';
 import {
   canAdvance,
   type GuidedState,
@@ -72,6 +72,16 @@ export function explainLeafDrop(state: GuidedState, leaf: Placement, region: Reg
     case 'noPartner':
       return `${noPartner}, so it belongs only to ${own}.`;
   }
+}
+
+export function guidedRules(state: GuidedState): Record<Goal, string> {
+  return {
+    gcf:
+      placedPrimes(state).shared.length > 0
+        ? 'Multiply the shared primes:'
+        : 'The middle is empty.',
+    lcm: 'Multiply the primes in all three parts:',
+  };
 }
 
 export function guidedAnswers(state: GuidedState): Answers {

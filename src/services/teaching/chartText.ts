@@ -11,7 +11,7 @@ const THING_TO_NOTICE: Record<ChartView, string> = {
   primes: 'A prime has exactly two factors, 1 and itself. 2 is the only even prime.',
   composites: 'Each is made of primes. All evens after 2 are here. Tap one to watch it split!',
   mult2: 'Count in 2s. They are the even numbers, and they end in 0, 2, 4, 6 or 8.',
-  mult3: 'Count in 3s. Their digits add up to a multiple of 3: for 57, 5 + 7 = 12.',
+  mult3: 'Count in 3s. Their digits add up to a multiple of 3. For 57, 5 + 7 = 12.',
   mult5: 'Count in 5s. They end in 5 or 0, so they stand in two columns.',
   mult7: 'Count in 7s. Look at 49, 77 and 91: they seem prime, but 7 goes in.',
   mult10: 'Count in 10s. They end in 0, and each is a multiple of both 2 and 5.',
