@@ -1,11 +1,25 @@
 import { seeded } from './support/maths';
+import { heldBytes } from './support/memory';
 import { pair } from './support/samples';
 import { expect, SIZES, test } from './support/test';
 
 const ACTIONS = Number(process.env.FUZZ_ACTIONS ?? 400);
+// A short run neither reaches every screen nor gets past loading the code that it meets.
+const LONG_RUN = ACTIONS >= 5000;
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const GAMES = ['pickPrimes', 'pickComposites'];
 const TYPED = ['20', ' 030 ', '7', '64', '101', '', '2.5', '<b>🧮</b>'];
+
+/** Gesture Handler's web build keeps about 60 for each action; see docs/performance.md. */
+const MOST_BYTES_AN_ACTION = 100;
+
+/** Runs in the page. A swipe at the edge is the browser's way out of the app, not the app's. */
+function forbidSwipingAway() {
+  addEventListener(
+    'DOMContentLoaded',
+    () => (document.documentElement.style.overscrollBehavior = 'none')
+  );
+}
 
 /**
  * Runs in the page. Counts the rounds that were on the screen, as a check on what is stored: a
@@ -123,14 +137,14 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   }
 
   await page.addInitScript(countRounds);
+  await page.addInitScript(forbidSwipingAway);
   await page.addInitScript(`Math.random = (${seeded})(${SEED})`);
   await child.launch({ pairs: [pair(4, 6), pair(7, 21)] });
 
   async function act() {
     let view;
     await expect(async () => {
-      // A swipe at the edge can take the browser out of the app; a child would open it again.
-      if (new URL(page.url()).pathname !== '/') await child.restart();
+      expect(new URL(page.url()).pathname, `in the app after ${done} actions`).toBe('/');
       view = await page.evaluate(look);
       expect(view.reachable.length, 'the screen has a control').toBeGreaterThan(0);
     }).toPass({ timeout: 10_000, intervals: [20] });
@@ -141,12 +155,9 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
 
     if (has('home-chart')) {
       await expect(expectEveryRoundStoredOnce).toPass({ timeout: 2000 });
-      if (done > ACTIONS / 2 && done > (heap.at(-1)?.done ?? 0) + ACTIONS / 20) {
-        await child.cdp.send('HeapProfiler.collectGarbage');
-        heap.push({
-          done,
-          megabytes: (await child.cdp.send('Runtime.getHeapUsage')).usedSize / 1e6,
-        });
+      if (LONG_RUN && done > ACTIONS * 0.6 && done > (heap.at(-1)?.done ?? 0) + ACTIONS / 25) {
+        const loadedAt = await page.evaluate(() => performance.timeOrigin);
+        heap.push({ done, loadedAt, bytes: await heldBytes(child.cdp) });
       }
     }
     const tiles = controls.filter(({ id }) => /^home-(?!privacy)/.test(id));
@@ -164,11 +175,13 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   await child.restart();
   await expectEveryRoundStoredOnce();
   await expect(child.el('notice')).toHaveCount(0);
-  console.log(`Screens: ${[...visited]}\nHeap in MB: ${heap.map((at) => at.megabytes.toFixed(1))}`);
-
-  // A short run neither reaches every screen nor gets past compiling the code that it meets.
-  if (ACTIONS >= 2000) {
+  if (LONG_RUN) {
+    console.table(heap, ['done', 'bytes']);
     expect(visited.size).toBe(10);
-    expect(heap.at(-1).megabytes).toBeLessThan(heap[heap.length >> 1].megabytes * 1.15);
+    const [first, last] = [heap[0], heap.at(-1)];
+    expect(last.loadedAt, 'no reload hid a leak').toBe(first.loadedAt);
+    expect((last.bytes - first.bytes) / (last.done - first.done)).toBeLessThan(
+      MOST_BYTES_AN_ACTION
+    );
   }
 });

@@ -1,0 +1,24 @@
+import { heldBytes } from './support/memory';
+import { expect, test } from './support/test';
+
+const VISITS = [
+  ['home-chart', 'view-mult3', 'view-composites', 'cell-72', 'step-forward', 'back', 'back'],
+  ['home-pickComposites', 'back'],
+  ['home-gcfLesson', 'pick-a', 'choose-64', 'tab-primes', 'step-forward', 'back'],
+  ['home-guided', 'start', 'back'],
+  ['home-progress', 'back', 'home-grownUps', 'back'],
+];
+
+const ROUNDS = 4;
+
+/** A round's attempts and gestures keep about 6,000. A forgotten listener or timer doubles that. */
+const MOST_BYTES_A_ROUND = 10_000;
+
+test('screens that have been left are let go', async ({ child }) => {
+  async function heldAfterVisits() {
+    for (let round = 0; round < ROUNDS; round++) await child.tap(...VISITS.flat());
+    return heldBytes(child.cdp);
+  }
+  const warm = await heldAfterVisits();
+  expect(((await heldAfterVisits()) - warm) / ROUNDS).toBeLessThan(MOST_BYTES_A_ROUND);
+});
