@@ -2,7 +2,7 @@ export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const corner = { sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const textSize = { xs: 12, sm: 14, md: 16, lg: 20, xl: 24, xxl: 32, huge: 48 } as const;
+export const textSize = { xs: 12, sm: 14, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 
 export type TextSize = keyof typeof textSize;
 

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useViewport } from '@/hooks/useViewport';
@@ -21,12 +21,11 @@ export function FormProblem({ words, testID }: { words?: string; testID: string 
 interface FieldProps extends TextInputProps {
   label: string;
   problem?: string;
-  inputRef?: Ref<TextInput>;
   /** Stands on the field's own line, so that a keyboard that spares one spares both. */
   button?: ReactNode;
 }
 
-export function Field({ label, problem, inputRef, button, ...input }: FieldProps): ReactNode {
+export function Field({ label, problem, button, ...input }: FieldProps): ReactNode {
   const { zoom, target } = useViewport();
   return (
     <View style={styles.field}>
@@ -35,7 +34,6 @@ export function Field({ label, problem, inputRef, button, ...input }: FieldProps
       </AppText>
       <View style={styles.line}>
         <TextInput
-          ref={inputRef}
           aria-label={label}
           autoComplete="off"
           autoCorrect={false}
