@@ -1,3 +1,4 @@
+import { upTo } from './support/maths';
 import { pair } from './support/samples';
 import { expect, SIZES, test } from './support/test';
 
@@ -23,6 +24,19 @@ test('Auto lists 99 and 100 up to 9900, and keeps it in view', async ({ child })
   await expect(child.el('chip-plain')).toHaveCount(197);
   for (const ringed of await child.el('chip-answer').all())
     await expect(ringed).toBeInViewport({ ratio: 0.9 });
+});
+
+test('long rows hold every multiple once, and ring only the last', async ({ child }) => {
+  await child.tap('home-lcmLesson');
+  await child.choose(20, 21);
+  await child.tap('skip');
+  expect(await child.values(child.el('multiples-0').getByRole('img'))).toEqual(
+    upTo(21).map((n) => n * 20)
+  );
+  expect(await child.values(child.el('multiples-1').getByRole('img'))).toEqual(
+    upTo(20).map((n) => n * 21)
+  );
+  expect(await child.values('chip-answer')).toEqual([420, 420]);
 });
 
 test('the GCF methods mark what is shared', async ({ child }) => {
@@ -100,6 +114,19 @@ test.describe('the guided exercise', () => {
     await expect(child.el('answer-lcm')).toBeVisible();
     await child.tap('back');
     expect(await child.stored('attempts')).toMatchObject([{ completed: true, stars: 2 }]);
+  });
+
+  test('with nothing shared, the child is not told to multiply the middle', async ({
+    child,
+    page,
+  }) => {
+    await child.reachDiagram(4, 9);
+    await child.placeLeaves('tap');
+    await child.tap('next');
+    await expect(page.getByRole('alert')).toContainText(
+      'The middle is empty.no shared prime: GCF = 1'
+    );
+    await expect(child.el('answer-lcm')).toHaveText('LCM = 2 × 2 × 3 × 3 = 36');
   });
 
   test('twelve leaves fit with the diagram, and twins dropped together count once', async ({

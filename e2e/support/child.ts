@@ -44,7 +44,11 @@ export class Child {
   }
 
   async tap(...ids) {
-    for (const id of ids) await this.el(id).tap();
+    for (const id of ids) {
+      await this.el(id).tap();
+      // A test is quicker than a child, and can leave Home before the other screens have arrived.
+      if (/^home-(?!privacy)/.test(id)) await this.el('back').waitFor();
+    }
   }
 
   async center(id) {
