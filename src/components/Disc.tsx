@@ -22,6 +22,9 @@ export function ringOf(radius: number): { width: number; coreRadius: number } {
   return { width, coreRadius: radius - 2 * width };
 }
 
+/** A browser clips each drawing unless told not to, and pays for it in every frame of a split. */
+export const UNCLIPPED = { overflow: 'visible' } as const;
+
 interface ShapeProps {
   radius: number;
   look: DiscLook;
@@ -30,7 +33,7 @@ interface ShapeProps {
 export function DiscShape({ radius, look }: ShapeProps): ReactNode {
   const ring = ringOf(radius);
   return (
-    <Svg width={2 * radius} height={2 * radius} style={StyleSheet.absoluteFill}>
+    <Svg width={2 * radius} height={2 * radius} style={styles.shape}>
       <Circle
         cx={radius}
         cy={radius}
@@ -77,4 +80,7 @@ export const spokenAs = (label: string): ViewProps => ({
   'aria-label': label,
 });
 
-const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  shape: { ...StyleSheet.absoluteFillObject, ...UNCLIPPED },
+  box: { alignItems: 'center', justifyContent: 'center' },
+});

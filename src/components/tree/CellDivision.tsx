@@ -12,7 +12,7 @@ import { useEntrance } from '@/hooks/useEntrance';
 import { splitOf } from '@/services/numbers/factorTree';
 import { palette } from '@/theme';
 
-import { DiscNumber } from '../Disc';
+import { DiscNumber, UNCLIPPED } from '../Disc';
 import { centeredAt, type Point } from '../geometry';
 import { branchesPath, poseAt, waistPath } from './divisionShapes';
 import { TreeCell, type WrapCell } from './TreeCell';
@@ -81,7 +81,7 @@ const Membrane = memo(function Membrane({ places, radius, progress }: Motion) {
       width={width}
       height={height}
       viewBox={`${left} ${top} ${width} ${height}`}
-      style={[styles.passive, { left, top }]}
+      style={[styles.passive, UNCLIPPED, { left, top }]}
     >
       <AnimatedPath
         animatedProps={branches}
@@ -108,11 +108,11 @@ function Half({ side, places, radius, progress, children }: HalfProps): ReactNod
 function CarriedNumber({ value, places, radius, progress }: Motion & { value: number }): ReactNode {
   const { parent } = places;
   const ride = useAnimatedStyle(() => {
+    const opacity = interpolate(progress.get(), [0.25, 0.34], [1, 0], 'clamp');
+    // Reanimated skips a style that has not changed, but takes each transform for a new one.
+    if (opacity === 0) return { opacity };
     const { x, y } = poseAt(places, radius, progress.get());
-    return {
-      opacity: interpolate(progress.get(), [0.25, 0.34], [1, 0], 'clamp'),
-      transform: [{ translateX: x - parent.x }, { translateY: y - parent.y }],
-    };
+    return { opacity, transform: [{ translateX: x - parent.x }, { translateY: y - parent.y }] };
   });
   return (
     <Animated.View aria-hidden style={[cellSlot(parent, radius), styles.passive, ride]}>

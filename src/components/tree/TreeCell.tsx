@@ -60,9 +60,11 @@ type TurningPrimeProps = PropsWithChildren<Pick<TreeCellProps, 'radius' | 'birth
 
 /** A prime is violet while it is part of its parent, and glows green once it is free. */
 function TurningPrime({ radius, birth, children }: TurningPrimeProps): ReactNode {
-  const glow = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(birth.get(), [SNAP, 0.86, 1], [0.7, 1.22, 1], 'clamp') }],
-  }));
+  const glow = useAnimatedStyle(() => {
+    if (birth.get() < SNAP) return { opacity: 0 };
+    const scale = interpolate(birth.get(), [SNAP, 0.86, 1], [0.7, 1.22, 1]);
+    return { opacity: 0.55, transform: [{ scale }] };
+  });
   const violet = useAnimatedStyle(() => ({
     opacity: interpolate(birth.get(), [SNAP, GREEN], [1, 0], 'clamp'),
   }));
@@ -78,7 +80,7 @@ function TurningPrime({ radius, birth, children }: TurningPrimeProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  glow: { borderRadius: 999, opacity: 0.55, backgroundColor: palette.primeGlow },
+  glow: { borderRadius: 999, backgroundColor: palette.primeGlow },
   violet: {
     ...StyleSheet.absoluteFillObject,
     borderRadius: 999,
