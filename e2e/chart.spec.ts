@@ -31,6 +31,30 @@ test('switching mid-sweep leaves only the last view', async ({ child }) => {
   expect(await child.labels('cell-4')).toEqual(['4']);
 });
 
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`the fill is whole after a called-off switch and a resize (${reducedMotion})`, async ({
+    child,
+    page,
+  }) => {
+    const filled = (count) =>
+      expect(child.el('grid-fill')).toHaveAttribute('d', new RegExp(`^M0 0(M[^M]+){${count}}$`));
+    await page.emulateMedia({ reducedMotion });
+    await child.restart();
+    await child.tap('home-chart', 'view-mult7');
+    await filled(14);
+    await child.press('view-composites');
+    await child.touch('touchCancel');
+    await page.setViewportSize(SIZES.tablet);
+    await filled(14);
+    await expect
+      .poll(async () => (await child.el('grid-fill').boundingBox()).height)
+      .toBeGreaterThan(600);
+    await expect(child.el('grid-fill')).toHaveAttribute('fill', '#2563EB');
+    await child.tap('back', 'home-lcmLesson', 'pick-a');
+    await filled(1);
+  });
+}
+
 test('a view shows under the finger, stays after a long press, and goes if it slides off', async ({
   child,
 }) => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { Caption } from '@/services/teaching/chartText';
 import { corner, palette, space } from '@/theme';
@@ -27,7 +27,8 @@ export function ChartCaption({
         <AppText bold size={large ? 'xxl' : undefined} color={palette[tone]}>
           {`${lead}\n`}
         </AppText>
-        {large ? text.replaceAll('. ', '.\n') : text}
+        {/* In an element of its own: changing bare text slows a browser's first switch. */}
+        <Text>{large ? text.replaceAll('. ', '.\n') : text}</Text>
       </AppText>
     </View>
   );

@@ -21,7 +21,7 @@ export const GridFill = memo(function GridFill({ numbers, tone, pitch }: GridFil
   const outer = circleRadius(pitch);
   const ring = ringOf(outer);
   const radius = tone === 'prime' ? ring.coreRadius : outer;
-  // The old sweep goes with the old numbers, and a new one starts once the wash is on the screen.
+  // A sweep starts once its wash is on the screen. A switch only changes shapes, and removes none.
   const [washed, setWashed] = useState<readonly number[]>();
   useEffect(() => afterPaint(() => setWashed(numbers)), [numbers]);
 
@@ -29,21 +29,27 @@ export const GridFill = memo(function GridFill({ numbers, tone, pitch }: GridFil
     // Loaded here, so that the chart can open before the animation library has warmed up.
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     const { Sweep }: typeof import('./Sweep') = require('./Sweep');
-    return <Sweep numbers={numbers} color={palette[tone]} pitch={pitch} radius={radius} />;
+    return (
+      <Sweep
+        numbers={numbers}
+        color={palette[tone]}
+        pitch={pitch}
+        radius={radius}
+        running={washed === numbers}
+      />
+    );
   }
 
   return (
     <Svg width={pitch * COLUMNS} height={pitch * COLUMNS} style={StyleSheet.absoluteFill}>
-      {tone === 'prime' && (
-        <Path
-          d={circlesPath(numbers, pitch, outer - ring.width / 2)}
-          fill={palette.surface}
-          stroke={palette.prime}
-          strokeWidth={ring.width}
-        />
-      )}
+      <Path
+        d={circlesPath(tone === 'prime' ? numbers : [], pitch, outer - ring.width / 2)}
+        fill={palette.surface}
+        stroke={palette.prime}
+        strokeWidth={ring.width}
+      />
       <Path d={circlesPath(numbers, pitch, radius)} fill={palette[tone]} fillOpacity={0.4} />
-      {washed === numbers && sweep()}
+      {washed && sweep()}
     </Svg>
   );
 });

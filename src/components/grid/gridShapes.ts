@@ -13,12 +13,10 @@ export function cellCenter(n: number, pitch: number): Point {
 }
 
 export function circlesPath(numbers: readonly number[], pitch: number, radius: number): string {
-  return numbers
-    .map((n) => {
-      const { x, y } = cellCenter(n, pitch);
-      return circlePath(x, y, radius);
-    })
-    .join('');
+  return numbers.reduce((path, n) => {
+    const { x, y } = cellCenter(n, pitch);
+    return path + circlePath(x, y, radius);
+  }, 'M0 0');
 }
 
 /** How many numbers the sweep passes while one circle grows. */
