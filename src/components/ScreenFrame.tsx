@@ -61,7 +61,7 @@ export const TitleBar = memo(function TitleBar({ title }: { title: string }) {
       />
       <AppText heading={1} size="xl" mostGrowth={TITLE_GROWTH} style={styles.title}>
         {title}
-      </AppText>{' '}
+      </AppText>
     </View>
   );
 });

@@ -19,10 +19,19 @@ const labels = (id) =>
   screen.queryAllByTestId(id).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 const values = (id) => labels(id).map((label) => parseInt(label, 10));
 
+/** A browser shows text that stands outside a Text, but a phone refuses it. */
+function bareText({ type, children }) {
+  if (type === 'Text') return [];
+  return (children ?? []).flatMap((child) =>
+    typeof child === 'string' ? [child] : bareText(child)
+  );
+}
+
 async function press(...ids) {
   for (const id of ids) {
     fireEvent.press(screen.getByTestId(id));
     await wait(60);
+    expect(bareText(screen.toJSON())).toEqual([]);
   }
 }
 
@@ -56,6 +65,26 @@ beforeEach(async () => {
   render(<App />);
   await wait(100);
   await wait(1000);
+});
+
+test.each([
+  ['answer-lcm', ['home-lcmLesson', 'skip', 'tab-ladder', 'skip']],
+  ['answer-gcf', ['home-gcfLesson', 'pick-a', 'choose-64', 'tab-primes', 'skip']],
+  ['attempt-row', ['home-pickPrimes', 'back', 'home-progress']],
+  ['gate-answer', ['home-grownUps', 'gate-submit']],
+  ['privacy-notice', ['home-privacy']],
+])('%s is drawn', async (id, presses) => {
+  await press(...presses);
+  expect(screen.getByTestId(id)).toBeOnTheScreen();
+});
+
+test('a view shows under the finger, and goes when a scroll takes the touch', async () => {
+  await press('home-chart');
+  const nativeEvent = { changedTouches: [{ identifier: 0, pageX: 200, pageY: 150 }] };
+  fireEvent(screen.getByTestId('view-mult7'), 'touchStart', { nativeEvent });
+  expect(labels('cell-49')).toEqual(['49, multiple of 7']);
+  fireEvent(screen.getByTestId('view-mult7'), 'touchCancel');
+  expect(labels('cell-49')).toEqual(['49']);
 });
 
 test('72 divides once every 0.6 s, and the ladder keeps step', async () => {

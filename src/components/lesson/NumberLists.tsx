@@ -23,9 +23,11 @@ function TitledList({ title, children }: PropsWithChildren<{ title: string }>): 
   );
 }
 
-interface MultiplesProps {
+interface StretchProps {
   base: number;
-  count: number;
+  /** How many times the base its first and last multiples are. */
+  first: number;
+  last: number;
   /** Rings the last of them as the LCM. */
   met: boolean;
 }
@@ -33,19 +35,14 @@ interface MultiplesProps {
 /** A row is drawn in stretches of this many, so that adding to a long one is no slower. */
 const STRETCH = 10;
 
-const Stretch = memo(function Stretch({
-  base,
-  first,
-  count,
-  met,
-}: MultiplesProps & { first: number }) {
+const Stretch = memo(function Stretch({ base, first, last, met }: StretchProps) {
   return (
     <View style={styles.stretch}>
-      {countFrom(first, count).map((times) => (
+      {countFrom(first, last).map((times) => (
         <NumberChip
           key={times}
           value={base * times}
-          mark={met && times === count ? 'answer' : 'plain'}
+          mark={met && times === last ? 'answer' : 'plain'}
           answerName="the LCM"
         />
       ))}
@@ -53,13 +50,13 @@ const Stretch = memo(function Stretch({
   );
 });
 
+interface GrowingRowProps extends Pick<StretchProps, 'base' | 'met'> {
+  count: number;
+  testID: string;
+}
+
 /** Keeps its newest entries in view as it grows. */
-const GrowingRow = memo(function GrowingRow({
-  base,
-  count,
-  met,
-  testID,
-}: MultiplesProps & { testID: string }) {
+const GrowingRow = memo(function GrowingRow({ base, count, met, testID }: GrowingRowProps) {
   const row = useRef<ScrollView>(null);
   return (
     <TitledList title={`Multiples of ${base}`}>
@@ -77,7 +74,7 @@ const GrowingRow = memo(function GrowingRow({
               key={index}
               base={base}
               first={index * STRETCH + 1}
-              count={last}
+              last={last}
               met={met && last === count}
             />
           );
