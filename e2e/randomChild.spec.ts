@@ -1,4 +1,4 @@
-import { seeded } from './support/maths';
+import { median, seeded } from './support/maths';
 import { heldBytes } from './support/memory';
 import { pair } from './support/samples';
 import { expect, SIZES, test } from './support/test';
@@ -10,7 +10,7 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const GAMES = ['pickPrimes', 'pickComposites'];
 const TYPED = ['20', ' 030 ', '7', '64', '101', '', '2.5', '<b>🧮</b>'];
 
-/** Gesture Handler's web build keeps about 50 for each action; see docs/performance.md. */
+/** Gesture Handler's web build keeps some for each gesture; see docs/performance.md. */
 const MOST_BYTES_AN_ACTION = 100;
 
 /** Runs in the page. A swipe at the edge is the browser's way out of the app, not the app's. */
@@ -178,10 +178,11 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   if (LONG_RUN) {
     console.table(heap, ['done', 'bytes']);
     expect(visited.size).toBe(10);
-    const [first, last] = [heap[0], heap.at(-1)];
-    expect(last.loadedAt, 'no reload hid a leak').toBe(first.loadedAt);
-    expect((last.bytes - first.bytes) / (last.done - first.done)).toBeLessThan(
-      MOST_BYTES_AN_ACTION
-    );
+    expect(heap.at(-1).loadedAt, 'no reload hid a leak').toBe(heap[0].loadedAt);
+    // One snapshot can be 0.1 MB off, so each end is the median of three.
+    const [early, late] = [heap.slice(0, 3), heap.slice(-3)];
+    const rise = (field) =>
+      median(late.map((at) => at[field])) - median(early.map((at) => at[field]));
+    expect(rise('bytes') / rise('done')).toBeLessThan(MOST_BYTES_AN_ACTION);
   }
 });

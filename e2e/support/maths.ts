@@ -17,6 +17,8 @@ export const greatestShared = (a, b) => Math.max(...divisors(a).filter((d) => b 
 
 export const leastShared = (a, b) => a * upTo(b).find((times) => (a * times) % b === 0);
 
+export const median = (values) => [...values].sort((a, b) => a - b)[values.length >> 1];
+
 /** A small seeded generator, giving numbers from 0 up to 1. */
 export function seeded(seed) {
   let state = (Math.abs(seed) * 7919 + 104729) % 2147483647 || 1;
