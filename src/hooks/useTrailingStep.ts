@@ -11,6 +11,7 @@ export function useTrailingStep(step: number, lagMs: number): number {
   if (wait === 0 && reached !== step) setReached(step);
 
   useEffect(() => {
+    if (wait === 0) return;
     const timer = setTimeout(() => setReached(step), wait);
     return () => clearTimeout(timer);
   }, [step, wait]);
