@@ -4,7 +4,7 @@ import { pair } from './support/samples';
 import { expect, SIZES, test } from './support/test';
 
 const ACTIONS = Number(process.env.FUZZ_ACTIONS ?? 400);
-// A short run neither reaches every screen nor gets past loading the code that it meets.
+// A shorter run does not get past loading the code that it meets.
 const LONG_RUN = ACTIONS >= 5000;
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const GAMES = ['pickPrimes', 'pickComposites'];
@@ -175,9 +175,9 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   await child.restart();
   await expectEveryRoundStoredOnce();
   await expect(child.el('notice')).toHaveCount(0);
+  if (ACTIONS >= 2000) expect(visited.size, 'screens reached').toBe(10);
   if (LONG_RUN) {
     console.table(heap, ['done', 'bytes']);
-    expect(visited.size).toBe(10);
     expect(heap.at(-1).loadedAt, 'no reload hid a leak').toBe(heap[0].loadedAt);
     // One snapshot can be 0.1 MB off, so each end is the median of three.
     const [early, late] = [heap.slice(0, 3), heap.slice(-3)];
