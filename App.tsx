@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ViewportProvider } from '@/components/ViewportProvider';
+import { ViewportProvider } from '@/components/shared/layout/ViewportProvider';
 import { RootStack } from '@/navigation/RootStack';
 import { useStore } from '@/store';
 import { typeface } from '@/theme';

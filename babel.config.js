@@ -1,5 +1,4 @@
-module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
-  // Metro handles `import()` itself; Jest needs it turned into `require`.
-  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
-});
+module.exports = {
+  // Nothing is memoized by hand, so a component that React Compiler cannot handle fails the build.
+  presets: [['babel-preset-expo', { 'react-compiler': { panicThreshold: 'all_errors' } }]],
+};

@@ -60,7 +60,7 @@ module.exports = [
   { files: ['src/services/device/*.ts'], rules: restrict(HEAVY_INDEXES) },
   {
     // These load code on first use, or stand in for a module.
-    files: ['src/navigation/*.ts', 'src/__tests__/**'],
+    files: ['src/navigation/*', 'src/__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['src/__tests__/**'], languageOptions: { globals: { jest: 'readonly' } } },

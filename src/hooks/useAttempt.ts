@@ -1,4 +1,5 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { startStopwatch, type Stopwatch } from '@/services/activities/stopwatch';
 import { newId } from '@/services/device/ids';
@@ -17,12 +18,12 @@ interface Recorder {
 }
 
 function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): Recorder {
-  let open: { id: string; startedAt: string; stopwatch: Stopwatch } | null = null;
+  let open: { id: string; startedAt: string; stopwatch: Stopwatch; saved?: string } | null = null;
 
   function save(): Attempt | null {
     const outcome = open && outcomeNow();
     if (!open || !outcome) return null;
-    const { id, startedAt, stopwatch } = open;
+    const { id, startedAt, stopwatch, saved } = open;
     const stars = starsFor(outcome.mistakes, outcome.completed);
     const attempt = {
       id,
@@ -32,7 +33,10 @@ function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): R
       stars,
       ...outcome,
     };
-    void useStore.getState().saveAttempt(attempt);
+    const { saveAttempt, updateAttempt } = useStore.getState();
+    open.saved = JSON.stringify(outcome);
+    // With nothing new to tell, it must not bring back what another browser tab has cleared.
+    void (open.saved === saved ? updateAttempt : saveAttempt)(attempt);
     return attempt;
   }
 
@@ -56,10 +60,11 @@ function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): R
 
 /**
  * Records one attempt between `begin` and `end`, and ends it however the screen is left.
- * `outcomeNow` must be a stable function; it gives null while there is nothing worth saving.
+ * `outcomeNow` gives null while there is nothing worth saving.
  */
 export function useAttempt(activity: Activity, outcomeNow: () => Outcome | null): Recorder {
-  const recorder = useMemo(() => createRecorder(activity, outcomeNow), [activity, outcomeNow]);
+  const latestOutcome = useLatestCallback(outcomeNow);
+  const [recorder] = useState(() => createRecorder(activity, latestOutcome));
 
   // A layout effect, so that it saves before the caller's own clean-up forgets the activity.
   useLayoutEffect(() => {

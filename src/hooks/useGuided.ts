@@ -1,28 +1,28 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { explainCellHold, explainLeafDrop } from '@/services/activities/activityText';
-import type { GuidedState } from '@/services/activities/guided';
-import type { NumberPair } from '@/services/activities/suggestPair';
+import { type GuidedState, judgeLeaf } from '@/services/activities/guided';
+import type { FactorNode } from '@/services/numbers/factorTree';
+import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Region } from '@/services/numbers/sharedPrimes';
 import { useStore } from '@/store';
 
 import { type Outcome, useAttempt } from './useAttempt';
 import { useSounds } from './useSounds';
 
-export interface GuidedMoves {
+export interface Guided {
+  state: GuidedState | null;
   feedback: string;
-  hold: (value: number) => void;
+  start: (pair: NumberPair) => void;
+  hold: (cell: FactorNode) => void;
   drop: (index: number, region: Region) => void;
   next: () => void;
 }
 
-interface Guided extends GuidedMoves {
-  state: GuidedState | null;
-  start: (pair: NumberPair) => void;
-}
+const store = useStore.getState;
 
 function guidedOutcome(): Outcome | null {
-  const { guided } = useStore.getState();
+  const { guided } = store();
   return (
     guided && {
       numbers: [guided.a, guided.b],
@@ -36,42 +36,34 @@ function guidedOutcome(): Outcome | null {
 export function useGuided(): Guided {
   const play = useSounds();
   const attempt = useAttempt('guided', guidedOutcome);
-  const state = useStore((store) => store.guided);
+  const state = useStore(({ guided }) => guided);
   const [feedback, setFeedback] = useState('');
 
-  useLayoutEffect(() => useStore.getState().leaveGuided, []);
-
-  const hold = useCallback((value: number) => {
-    const { guided, splitGuidedCell } = useStore.getState();
-    if (!guided) return;
-    setFeedback(explainCellHold(guided, value));
-    splitGuidedCell(value);
-  }, []);
-
-  const drop = useCallback(
-    (index: number, region: Region) => {
-      const { guided: before, dropGuidedLeaf } = useStore.getState();
-      dropGuidedLeaf(index, region);
-      const after = useStore.getState().guided;
-      if (!before || !after || after === before) return;
-      play(after.mistakes > before.mistakes ? 'buzz' : 'chime');
-      setFeedback(explainLeafDrop(before, before.placements[index], region));
-    },
-    [play]
-  );
+  useLayoutEffect(() => store().leaveGuided, []);
 
   return {
     state,
     feedback,
-    hold,
-    drop,
     start: ([a, b]) => {
-      useStore.getState().startGuided(a, b);
+      store().startGuided(a, b);
       attempt.begin();
+    },
+    hold: (cell) => {
+      setFeedback(explainCellHold(cell));
+      store().splitGuidedCell(cell.id);
+    },
+    drop: (index, region) => {
+      // Read from the store, because two fingers can drop between one render and the next.
+      const { guided, dropGuidedLeaf } = store();
+      const verdict = guided && judgeLeaf(guided, index, region);
+      if (!verdict) return;
+      play(verdict);
+      setFeedback(explainLeafDrop(guided, index, region));
+      dropGuidedLeaf(index, region);
     },
     next: () => {
       setFeedback('');
-      useStore.getState().advanceGuided();
+      store().advanceGuided();
     },
   };
 }

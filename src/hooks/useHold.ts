@@ -1,5 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
-import type { PressableProps } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 import { Gesture, type LongPressGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
@@ -36,34 +35,25 @@ export function useHold({ holdMs, refuses, onHold }: HoldOptions): Hold {
   });
   const complete = useLatestCallback(() => {
     track(false);
-    if (refuses) setRefusals((count) => count + 1);
+    if (refuses) setRefusals(refusals + 1);
     onHold();
+  });
+  const timeUp = useLatestCallback(() => {
+    if (underWay.current) complete();
   });
 
   // The gesture's timer can outlive a piece that has left the screen.
-  useEffect(() => () => void (underWay.current = false), []);
+  useEffect(() => () => track(false), [track]);
 
-  const gesture = useMemo(
-    () =>
-      Gesture.LongPress()
-        .runOnJS(true)
-        .enabled(inForeground)
-        .minDuration(holdMs)
-        .maxDistance(WOBBLE)
-        .shouldCancelWhenOutside(false)
-        .onBegin(() => track(true))
-        .onStart(() => underWay.current && complete())
-        .onFinalize(() => track(false)),
-    [inForeground, holdMs, track, complete]
-  );
+  const gesture = Gesture.LongPress()
+    .runOnJS(true)
+    .enabled(inForeground)
+    .minDuration(holdMs)
+    .maxDistance(WOBBLE)
+    .shouldCancelWhenOutside(false)
+    .onBegin(() => track(true))
+    .onStart(timeUp)
+    .onFinalize(() => track(false));
 
   return { gesture, holdMs, holding, refusals, complete };
-}
-
-/** Offers the hold in a screen reader's list of actions. */
-export function holdAction(hold: Hold): PressableProps {
-  return {
-    accessibilityActions: [{ name: 'longpress', label: 'Split into primes' }],
-    onAccessibilityAction: hold.complete,
-  };
 }

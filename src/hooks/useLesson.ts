@@ -1,17 +1,16 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { FIRST_PAIR, type NumberPair } from '@/services/activities/suggestPair';
-import type { Activity } from '@/services/records/attempts';
 import {
-  type Answers,
-  autoPace,
-  type Goal,
-  HURRYING_LINE,
-  type Method,
-  workOut,
-} from '@/services/teaching/lessonSteps';
+  OPENING_VISIT,
+  pairCounts,
+  withNewPair,
+  workedOn,
+} from '@/services/activities/lessonVisit';
+import type { NumberPair, Place } from '@/services/numbers/numberPair';
+import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
+import { type Answers, autoPace, HURRYING_LINE } from '@/services/teaching/lessonSteps';
 
-import { type Outcome, useAttempt } from './useAttempt';
+import { useAttempt } from './useAttempt';
 import { type StepPlayer, useStepPlayer } from './useStepPlayer';
 
 interface Lesson {
@@ -20,68 +19,55 @@ interface Lesson {
   line: string;
   answers: Answers;
   player: StepPlayer;
-  choosePair: (pair: NumberPair) => void;
+  choosePair: (pair: NumberPair, changed?: Place) => void;
   chooseMethod: (method: Method) => void;
+  setPicking: (picking: boolean) => void;
 }
 
-interface LessonOptions {
-  activity: Activity;
-  goal: Goal;
-  firstMethod: Method;
-  stepMs: number;
-}
+export function useLesson(activity: keyof typeof LESSONS, stepMs: number): Lesson {
+  const { goal, methods } = LESSONS[activity];
+  const [visit, setVisit] = useState(OPENING_VISIT);
+  const [method, setMethod] = useState(methods[0]);
+  const [picking, setPicking] = useState(false);
+  const { pair } = visit;
+  const { lastStep, lineAt, answers } = METHODS[method].workOut(pair[0], pair[1], goal);
+  const pace = autoPace(lastStep, stepMs);
+  const player = useStepPlayer({ lastStep, stepMs: pace, autoplay: false, covered: picking });
+  if (player.step === lastStep && !visit.answered) setVisit({ ...visit, answered: true });
 
-export function useLesson({ activity, goal, firstMethod, stepMs }: LessonOptions): Lesson {
-  const [pair, setPair] = useState(FIRST_PAIR);
-  const [method, setMethod] = useState(firstMethod);
-  const working = useMemo(() => workOut(method, ...pair, goal), [method, pair, goal]);
-  const script = useMemo(
-    () => ({
-      lastStep: working.lastStep,
-      stepMs: autoPace(working.lastStep, stepMs),
-      autoplay: method !== 'multiples',
-    }),
-    [working, method, stepMs]
+  const attempt = useAttempt(activity, () =>
+    pairCounts(visit) ? { numbers: [...pair], mistakes: 0, completed: true } : null
   );
-  const { send, ...playback } = useStepPlayer(script);
-
-  // A visit counts once the child has chosen something and an answer has been shown.
-  const chose = useRef(false);
-  const answered = useRef<NumberPair>(null);
-  const outcomeNow = useCallback((): Outcome | null => {
-    if (!chose.current || !answered.current) return null;
-    return { numbers: [...answered.current], mistakes: 0, completed: true };
-  }, []);
-  const attempt = useAttempt(activity, outcomeNow);
   useEffect(() => attempt.begin(), [attempt]);
 
-  const done = playback.step === playback.lastStep;
-  useEffect(() => {
-    if (done) answered.current = pair;
-  }, [done, pair]);
-
-  const choices = useMemo(() => {
-    const noted =
-      <Choice>(apply: (choice: Choice) => void) =>
-      (choice: Choice): void => {
-        chose.current = true;
-        apply(choice);
-      };
-    return {
-      pair: noted<NumberPair>(setPair),
-      method: noted<Method>(setMethod),
-      step: noted(send),
-    };
-  }, [send]);
+  const { send } = player;
+  const restart = (next: Method): void =>
+    send(METHODS[next].steps === 'played' ? 'replay' : 'rewind');
 
   return {
     pair,
     method,
-    line:
-      playback.playing && script.stepMs < stepMs ? HURRYING_LINE : working.lineAt(playback.step),
-    answers: working.answers,
-    player: { ...playback, send: choices.step },
-    choosePair: choices.pair,
-    chooseMethod: choices.method,
+    line: player.playing && pace < stepMs ? HURRYING_LINE : lineAt(player.step),
+    answers,
+    player: {
+      ...player,
+      send: (command) => {
+        setVisit(workedOn);
+        send(command);
+      },
+    },
+    choosePair: (next, changed) => {
+      if (pairCounts(visit, changed)) attempt.end();
+      attempt.begin();
+      setVisit(withNewPair(visit, next, changed));
+      restart(method);
+    },
+    chooseMethod: (next) => {
+      setVisit(workedOn);
+      if (next === method) return;
+      setMethod(next);
+      restart(next);
+    },
+    setPicking,
   };
 }

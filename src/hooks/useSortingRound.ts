@@ -1,11 +1,11 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import {
   explainTileDrop,
   placeBeforeHolding,
   roundPrompt,
 } from '@/services/activities/activityText';
-import type { RoundState, SortKind } from '@/services/activities/sortingRound';
+import { judgeTile, type RoundState, type SortKind } from '@/services/activities/sortingRound';
 import { isPrime } from '@/services/numbers/primes';
 import type { Activity, Attempt } from '@/services/records/attempts';
 import { alreadyPrime } from '@/services/teaching/factorText';
@@ -27,8 +27,10 @@ interface SortingRound {
   playAgain: () => void;
 }
 
+const store = useStore.getState;
+
 function roundOutcome(): Outcome | null {
-  const { round } = useStore.getState();
+  const { round } = store();
   return (
     round && {
       numbers: round.tiles.map(({ value }) => value),
@@ -47,47 +49,39 @@ export function useSortingRound(activity: Activity, kind: SortKind): SortingRoun
   const [result, setResult] = useState<Attempt | null>(null);
   const [opened, setOpened] = useState<number | null>(null);
 
-  const deal = useCallback(() => {
-    useStore.getState().startRound(kind);
-    attempt.begin();
-  }, [kind, attempt]);
+  const [roundsDealt, setRoundsDealt] = useState(1);
 
   useLayoutEffect(() => {
-    deal();
-    return useStore.getState().leaveRound;
-  }, [deal]);
-
-  const drop = useCallback(
-    (value: number) => {
-      const { round: before, dropInCircle } = useStore.getState();
-      dropInCircle(value);
-      const after = useStore.getState().round;
-      if (!before || !after || after === before) return;
-      play(after.mistakes > before.mistakes ? 'buzz' : 'chime');
-      setFeedback(explainTileDrop(value, kind, holdMs));
-      if (after.status === 'won') setResult(attempt.end());
-    },
-    [kind, holdMs, play, attempt]
-  );
-
-  const hold = useCallback((value: number, placed: boolean) => {
-    if (isPrime(value)) setFeedback(alreadyPrime(value));
-    else if (placed) setOpened(value);
-    else setFeedback(placeBeforeHolding(value));
-  }, []);
+    store().startRound(kind);
+    attempt.begin();
+    return store().leaveRound;
+  }, [kind, attempt, roundsDealt]);
 
   return {
     round,
     message: feedback ?? roundPrompt(kind, holdMs),
     result,
     opened,
-    drop,
-    hold,
+    drop: (value) => {
+      // Read from the store, because two fingers can drop between one render and the next.
+      const { round: current, dropInCircle } = store();
+      const verdict = current && judgeTile(current, value);
+      if (!verdict) return;
+      play(verdict);
+      setFeedback(explainTileDrop(value, verdict, holdMs));
+      dropInCircle(value);
+      if (store().round?.status === 'won') setResult(attempt.end());
+    },
+    hold: (value, placed) => {
+      if (isPrime(value)) setFeedback(alreadyPrime(value));
+      else if (placed) setOpened(value);
+      else setFeedback(placeBeforeHolding(value));
+    },
     closeOpened: () => setOpened(null),
     playAgain: () => {
       setFeedback(null);
       setResult(null);
-      deal();
+      setRoundsDealt(roundsDealt + 1);
     },
   };
 }

@@ -1,18 +1,21 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { type Cue, openSpeaker, type Speaker } from '@/services/device/sounds';
+import type { Verdict } from '@/services/activities/verdict';
+import { openSpeaker, type Speaker } from '@/services/device/sounds';
 import { useStore } from '@/store';
 
 import { afterPaint } from './afterPaint';
 
 /** Holds the sounds ready while a screen is open, unless sound is off. */
-export function useSounds(): (cue: Cue) => void {
+export function useSounds(): (verdict: Verdict) => void {
   const soundOn = useStore((state) => state.settings.soundOn);
   const speaker = useRef<Speaker>(null);
 
   useEffect(() => {
     if (!soundOn) return;
-    const cancel = afterPaint(() => (speaker.current = openSpeaker()));
+    const cancel = afterPaint(() => {
+      speaker.current = openSpeaker();
+    });
     return () => {
       cancel();
       speaker.current?.release();
@@ -20,5 +23,5 @@ export function useSounds(): (cue: Cue) => void {
     };
   }, [soundOn]);
 
-  return useCallback((cue) => speaker.current?.play(cue), []);
+  return (verdict) => speaker.current?.play(verdict);
 }

@@ -1,14 +1,20 @@
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-import { afterCommand, type Playback, type PlaybackCommand } from '@/services/teaching/playback';
+import {
+  afterCommand,
+  limitTo,
+  type Playback,
+  type PlaybackCommand,
+} from '@/services/teaching/playback';
 
 import { useInForeground } from './useInForeground';
 
-/** What is played. A different object starts the player afresh. */
-export interface Script {
+interface PlayerOptions {
   lastStep: number;
   stepMs: number;
   autoplay: boolean;
+  /** Waits without pausing, while the picture is covered. */
+  covered?: boolean;
 }
 
 export interface StepPlayer extends Playback {
@@ -16,38 +22,25 @@ export interface StepPlayer extends Playback {
   send: (command: PlaybackCommand) => void;
 }
 
-interface Run extends Playback {
-  script: Script;
-  /** Counts the child's commands, so that the step after one always gets its full time. */
-  commands: number;
-}
-
-function startOf(script: Script): Run {
-  return { script, commands: 0, step: 0, playing: script.autoplay && script.lastStep > 0 };
-}
-
-function advanced(run: Run, command: PlaybackCommand): Run {
-  const commands = run.commands + (command === 'tick' ? 0 : 1);
-  return { ...run, ...afterCommand(run, command, run.script.lastStep), commands };
-}
-
-export function useStepPlayer(script: Script): StepPlayer {
-  const [stored, setRun] = useState(() => startOf(script));
-  const run = stored.script === script ? stored : startOf(script);
-  if (run !== stored) setRun(run);
-
-  const send = useCallback(
-    (command: PlaybackCommand) => setRun((now) => advanced(now, command)),
-    []
-  );
-  const running = useInForeground() && run.playing;
+export function useStepPlayer({ lastStep, stepMs, autoplay, covered }: PlayerOptions): StepPlayer {
+  const [playback, setPlayback] = useState<Playback>({ step: 0, playing: autoplay });
+  // Counts the child's commands, so that the step after one always gets its full time.
+  const [commands, setCommands] = useState(0);
+  const { step, playing } = limitTo(playback, lastStep);
+  const running = useInForeground() && playing && !covered;
 
   useEffect(() => {
     if (!running) return;
+    const tick = (): void => setPlayback((now) => afterCommand(now, 'tick', lastStep));
     // As a transition, a step is drawn in slices that let frames and taps through.
-    const timer = setInterval(() => startTransition(() => send('tick')), script.stepMs);
+    const timer = setInterval(() => startTransition(tick), stepMs);
     return () => clearInterval(timer);
-  }, [running, run.commands, script, send]);
+  }, [running, commands, lastStep, stepMs]);
 
-  return { step: run.step, playing: run.playing, lastStep: script.lastStep, send };
+  const send = (command: PlaybackCommand): void => {
+    setPlayback((now) => afterCommand(now, command, lastStep));
+    setCommands((count) => count + 1);
+  };
+
+  return { step, playing, lastStep, send };
 }

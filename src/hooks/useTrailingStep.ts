@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { usePreviousCount } from './useEntrance';
+import { usePrevious } from './usePrevious';
 
 /** Follows one step forward `lagMs` late, to wait for its animation, and any other move at once. */
 export function useTrailingStep(step: number, lagMs: number): number {
   const reducedMotion = useReducedMotion();
-  const wait = usePreviousCount(step) === step - 1 && !reducedMotion ? lagMs : 0;
+  const wait = usePrevious(step) === step - 1 && !reducedMotion ? lagMs : 0;
   const [reached, setReached] = useState(step);
   if (wait === 0 && reached !== step) setReached(step);
 

@@ -1,13 +1,14 @@
 import { createContext, useContext } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { LINE_HEIGHT, space, TARGET, textSize, TITLE_BAR_HEIGHT } from '@/theme';
+import { clamp } from '@/services/numbers/range';
+import { space, TARGET } from '@/theme';
 
-/** The room that a screen has. Pictures are sized from it, so they draw once and never jump. */
+/** The window, and the scales that follow from it. A picture's own room comes from its Slot. */
 export interface Viewport {
-  /** Of the centred column that holds a screen's content. */
+  /** Inside the safe area and the gutters. */
   width: number;
-  /** Between the title bar and the bottom margin. */
+  /** Inside the safe area. */
   height: number;
   insets: EdgeInsets;
   gutter: number;
@@ -17,28 +18,45 @@ export interface Viewport {
   target: number;
   /** False on small phones, where text is one size down. */
   roomy: boolean;
-  /** The height of one line of a message. */
-  messageLine: number;
+  /** Whether a picture stands beside its words, rather than above them. */
+  wide: boolean;
+  /** Of a page that is one centred column. */
+  columnWidth: number;
+  /** Of the words and controls that go with a picture. */
+  panelWidth: number;
 }
 
 const WIDEST_COLUMN = 480;
 
-export function measureViewport(width: number, height: number, insets: EdgeInsets): Viewport {
-  const safeWidth = width - insets.left - insets.right;
-  const safeHeight = height - insets.top - insets.bottom;
-  const zoom = safeWidth >= 600 && safeHeight >= 1000 ? 1.4 : 1;
-  const roomy = safeWidth >= 375 && safeHeight >= 710;
-  const gutter = safeWidth >= 375 ? space.md : space.sm;
+/** Holds six targets in a row. */
+const NARROWEST_PANEL = 6 * TARGET + space.sm;
+
+export function measureViewport(
+  outerWidth: number,
+  outerHeight: number,
+  insets: EdgeInsets
+): Viewport {
+  const safeWidth = outerWidth - insets.left - insets.right;
+  const height = outerHeight - insets.top - insets.bottom;
+  const tablet = Math.min(safeWidth, height) >= 600 && Math.max(safeWidth, height) >= 1000;
+  const zoom = tablet ? 1.4 : 1;
+  const roomy = tablet || (safeWidth >= 375 && height >= 710);
+  const wide = safeWidth >= 540 && safeWidth > 1.15 * height;
+  const gutter = roomy ? space.md : space.sm;
+  const width = safeWidth - 2 * gutter;
+  const columnWidth = Math.min(width, WIDEST_COLUMN * zoom);
   return {
-    width: Math.min(safeWidth - 2 * gutter, WIDEST_COLUMN * zoom),
-    height: Math.floor(safeHeight - TITLE_BAR_HEIGHT * zoom - gutter),
+    width,
+    height,
     insets,
     gutter,
-    gap: roomy ? space.sm * zoom : space.xs,
+    gap: roomy ? space.sm : space.xs,
     zoom,
     target: TARGET * zoom,
     roomy,
-    messageLine: Math.ceil((roomy ? textSize.md : textSize.sm) * zoom * LINE_HEIGHT),
+    wide,
+    columnWidth,
+    panelWidth: wide ? clamp(0.45 * width, NARROWEST_PANEL * zoom, columnWidth) : columnWidth,
   };
 }
 

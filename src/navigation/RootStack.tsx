@@ -1,27 +1,32 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { Mishap } from '@/components/Mishap';
+import { ErrorScreen } from '@/screens/ErrorScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { noteShift } from '@/services/input/tapGuard';
 import { palette } from '@/theme';
 
-import { LaterScreen, LaterScreensLoader } from './LaterScreen';
-import { LATER_ROUTES, type RootStackParamList, type RouteName } from './routes';
-import { webAddresses } from './webAddresses';
+import { linking } from './linking';
+import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** On iOS a drag that starts near the edge would otherwise swipe these screens away. */
-const DRAG_SCREENS: RouteName[] = ['PickPrimes', 'PickComposites', 'Guided'];
+/** On iOS a drag that starts near the edge would otherwise swipe the screen away. */
+const NO_SWIPE = { gestureEnabled: false };
 
+const sorting = (): ComponentType => require('@/screens/SortingScreen').SortingScreen;
+const lesson = (): ComponentType => require('@/screens/LessonScreen').LessonScreen;
+
+/** Every screen but Home runs its code on first use. */
 export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
   return (
     <NavigationContainer
-      linking={webAddresses}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onReady={onReady}
+      onStateChange={noteShift}
     >
       <Stack.Navigator
         screenOptions={{
@@ -30,7 +35,7 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
         }}
         screenLayout={({ navigation, children }) => (
           <ErrorBoundary
-            FallbackComponent={Mishap}
+            FallbackComponent={ErrorScreen}
             onReset={() => navigation.reset({ routes: [{ name: 'Home' }] })}
           >
             {children}
@@ -38,16 +43,32 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
         )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
-        {LATER_ROUTES.map((name) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={LaterScreen}
-            options={{ gestureEnabled: !DRAG_SCREENS.includes(name) }}
-          />
-        ))}
+        <Stack.Screen
+          name="Chart"
+          getComponent={() => require('@/screens/ChartScreen').ChartScreen}
+        />
+        <Stack.Screen
+          name="Factorization"
+          getComponent={() => require('@/screens/FactorizationScreen').FactorizationScreen}
+        />
+        <Stack.Screen name="PickPrimes" getComponent={sorting} options={NO_SWIPE} />
+        <Stack.Screen name="PickComposites" getComponent={sorting} options={NO_SWIPE} />
+        <Stack.Screen name="LcmLesson" getComponent={lesson} />
+        <Stack.Screen name="GcfLesson" getComponent={lesson} />
+        <Stack.Screen
+          name="Guided"
+          getComponent={() => require('@/screens/GuidedScreen').GuidedScreen}
+          options={NO_SWIPE}
+        />
+        <Stack.Screen
+          name="Progress"
+          getComponent={() => require('@/screens/ProgressScreen').ProgressScreen}
+        />
+        <Stack.Screen
+          name="GrownUps"
+          getComponent={() => require('@/screens/GrownUpsScreen').GrownUpsScreen}
+        />
       </Stack.Navigator>
-      <LaterScreensLoader />
     </NavigationContainer>
   );
 }

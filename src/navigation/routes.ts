@@ -16,19 +16,4 @@ export type RootStackParamList = {
 
 export type RouteName = keyof RootStackParamList;
 
-/** Every screen but Home, whose code launch does not wait for. */
-export const LATER_ROUTES = [
-  'Chart',
-  'Factorization',
-  'PickPrimes',
-  'PickComposites',
-  'LcmLesson',
-  'GcfLesson',
-  'Guided',
-  'Progress',
-  'GrownUps',
-] as const satisfies RouteName[];
-
-export type LaterName = (typeof LATER_ROUTES)[number];
-
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,31 +1,29 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
-import { Factorization } from '@/components/factorization/Factorization';
-import { Message } from '@/components/Message';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { Watching } from '@/components/factorization/Watching';
+import { Card } from '@/components/shared/layout/Card';
+import { Screen } from '@/components/shared/layout/Screen';
+import { Message } from '@/components/shared/text/Message';
 import { useStepMs } from '@/hooks/usePacing';
-import { useViewport } from '@/hooks/useViewport';
 import type { ScreenProps } from '@/navigation/routes';
-import { FACTORABLE_RULE, readFactorable } from '@/services/numbers/range';
+import { FACTORABLE_RULE, readFactorable } from '@/services/numbers/parse';
 
 export function FactorizationScreen({ route }: ScreenProps<'Factorization'>): ReactNode {
-  const { width, height } = useViewport();
   const stepMs = useStepMs();
   const n = readFactorable(route.params?.n ?? '');
 
   if (n === null) {
     return (
-      <ScreenFrame title="Prime factors">
+      <Screen title="Prime factors">
         <Card>
           <Message text={`Only ${FACTORABLE_RULE} can be split here. Go back and pick one.`} />
         </Card>
-      </ScreenFrame>
+      </Screen>
     );
   }
   return (
-    <ScreenFrame title={`Prime factors of ${n}`}>
-      <Factorization key={n} n={n} stepMs={stepMs} width={width} height={height} />
-    </ScreenFrame>
+    <Screen spread title={`Prime factors of ${n}`}>
+      <Watching key={n} n={n} stepMs={stepMs} />
+    </Screen>
   );
 }

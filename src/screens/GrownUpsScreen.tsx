@@ -1,12 +1,13 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { KeyboardAvoidingView, type ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { ClearSection } from '@/components/grownUps/ClearSection';
 import { Gate } from '@/components/grownUps/Gate';
-import { PairsSection } from '@/components/grownUps/PairsSection';
+import { PairList } from '@/components/grownUps/PairList';
 import { PrivacySection } from '@/components/grownUps/PrivacySection';
 import { SettingsSection } from '@/components/grownUps/SettingsSection';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { Screen } from '@/components/shared/layout/Screen';
+import { Scroller } from '@/components/shared/layout/Scroller';
 import { useInForeground } from '@/hooks/useInForeground';
 import { useStore } from '@/store';
 
@@ -15,31 +16,24 @@ export function GrownUpsScreen(): ReactNode {
   const [unlocked, setUnlocked] = useState(false);
   const inForeground = useInForeground();
   if (unlocked && !inForeground) setUnlocked(false);
-
-  const store = useStore();
-  const page = useRef<ScrollView>(null);
-  // The form comes first on the page, so the top is where the keyboard cannot cover it.
-  const showForm = (): void => page.current?.scrollTo({ y: 0, animated: false });
+  const { pairs, settings, attempts, savePair, deletePair, changeSettings, clearAttempts } =
+    useStore();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <ScreenFrame title="Grown-ups" scrollRef={page}>
+      <Screen title="Grown-ups">
         {unlocked ? (
-          <>
-            <PairsSection
-              pairs={store.pairs}
-              onSave={store.savePair}
-              onDelete={store.deletePair}
-              onFormFocus={showForm}
-            />
-            <SettingsSection settings={store.settings} onChange={store.changeSettings} />
-            <ClearSection hasProgress={store.attempts.length > 0} onClear={store.clearAttempts} />
+          <PairList pairs={pairs} onSave={savePair} onDelete={deletePair}>
+            <SettingsSection settings={settings} onChange={changeSettings} />
+            <ClearSection hasProgress={attempts.length > 0} onClear={clearAttempts} />
             <PrivacySection />
-          </>
+          </PairList>
         ) : (
-          <Gate onOpen={() => setUnlocked(true)} />
+          <Scroller>
+            <Gate onOpen={() => setUnlocked(true)} />
+          </Scroller>
         )}
-      </ScreenFrame>
+      </Screen>
     </KeyboardAvoidingView>
   );
 }

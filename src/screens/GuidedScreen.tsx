@@ -1,28 +1,29 @@
 import type { ReactNode } from 'react';
 
-import { BoardFrame } from '@/components/drag/BoardFrame';
+import { GuidedAnswers } from '@/components/guided/GuidedAnswers';
 import { GuidedSetup } from '@/components/guided/GuidedSetup';
 import { GuidedSteps } from '@/components/guided/GuidedSteps';
+import { BoardScreen } from '@/components/shared/layout/BoardScreen';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGuided } from '@/hooks/useGuided';
-import { useMoves } from '@/hooks/useMoves';
 import { useHoldMs, useStepMs } from '@/hooks/usePacing';
 import { ACTIVITY_TITLES } from '@/services/activities/titles';
 import { useStore } from '@/store';
 
 export function GuidedScreen(): ReactNode {
-  const { back } = useMoves();
+  const { back } = useAppNavigation();
   const saved = useStore((state) => state.pairs);
   const holdMs = useHoldMs();
   const stepMs = useStepMs();
-  const { state, start, ...moves } = useGuided();
+  const { state, start, ...guided } = useGuided();
 
   return (
-    <BoardFrame title={ACTIVITY_TITLES.guided}>
-      {state ? (
-        <GuidedSteps state={state} moves={moves} holdMs={holdMs} stepMs={stepMs} onFinish={back} />
-      ) : (
-        <GuidedSetup saved={saved} onStart={start} />
+    <BoardScreen spread title={ACTIVITY_TITLES.guided}>
+      {state === null && <GuidedSetup saved={saved} onStart={start} />}
+      {state && state.step < 4 && (
+        <GuidedSteps state={state} holdMs={holdMs} stepMs={stepMs} {...guided} />
       )}
-    </BoardFrame>
+      {state?.step === 4 && <GuidedAnswers state={state} onFinish={back} />}
+    </BoardScreen>
   );
 }

@@ -3,28 +3,30 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconButton, Tappable } from '@/components/Buttons';
 import { ActivityTiles } from '@/components/home/ActivityTiles';
 import { Brand } from '@/components/home/Brand';
 import { LoadNotice } from '@/components/home/LoadNotice';
 import { PrivacyNotice } from '@/components/home/PrivacyNotice';
-import { Page } from '@/components/ScreenFrame';
-import { useMoves } from '@/hooks/useMoves';
+import { IconButton, Tappable } from '@/components/shared/controls/Buttons';
+import { Screen } from '@/components/shared/layout/Screen';
+import { Scroller } from '@/components/shared/layout/Scroller';
+import { AppText } from '@/components/shared/text/AppText';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStore } from '@/store';
 import { palette, space } from '@/theme';
 
 export function HomeScreen(): ReactNode {
-  const { open } = useMoves();
-  const loadTrouble = useStore((state) => state.loadTrouble);
-  const dismissLoadTrouble = useStore((state) => state.dismissLoadTrouble);
+  const { open } = useAppNavigation();
+  const loadFailed = useStore((state) => state.loadFailed);
+  const dismissLoadFailure = useStore((state) => state.dismissLoadFailure);
   const [showPrivacy, setShowPrivacy] = useState(false);
 
   return (
-    <Page top={<Brand />}>
-      {loadTrouble && <LoadNotice onDismiss={dismissLoadTrouble} />}
-      <ActivityTiles onOpen={open} />
-      <View>
+    <Screen spread>
+      <Brand />
+      <Scroller>
+        {loadFailed && <LoadNotice onDismiss={dismissLoadFailure} />}
+        <ActivityTiles onOpen={open} />
         <View style={styles.smallButtons}>
           <IconButton
             testID="home-progress"
@@ -40,20 +42,24 @@ export function HomeScreen(): ReactNode {
             onPress={() => open('GrownUps')}
             style={styles.smallButton}
           />
+          <Tappable
+            testID="home-privacy"
+            onPress={() => setShowPrivacy(true)}
+            style={styles.smallButton}
+          >
+            <AppText size="xs" centered color={palette.muted} style={styles.privacy}>
+              {'Your privacy:\nno ads, no internet'}
+            </AppText>
+          </Tappable>
         </View>
-        <Tappable testID="home-privacy" onPress={() => setShowPrivacy(true)}>
-          <AppText size="xs" centered color={palette.muted} style={styles.privacy}>
-            Your privacy: no ads, no internet
-          </AppText>
-        </Tappable>
-      </View>
+      </Scroller>
       {showPrivacy && <PrivacyNotice onClose={() => setShowPrivacy(false)} />}
-    </Page>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  smallButtons: { flexDirection: 'row', gap: space.md, paddingTop: space.sm },
-  smallButton: { flex: 1 },
+  smallButtons: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: space.xs },
+  smallButton: { flexGrow: 1, maxWidth: '100%' },
   privacy: { textDecorationLine: 'underline' },
 });

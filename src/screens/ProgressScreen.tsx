@@ -1,26 +1,23 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { SectionList } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { clamp } from '@/components/geometry';
-import { ActivityCard } from '@/components/progress/ActivityCard';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { useRowsInBatches } from '@/hooks/useRowsInBatches';
+import { ActivityHeader } from '@/components/progress/ActivityHeader';
+import { AttemptRow } from '@/components/progress/AttemptRow';
+import { Card, CardBottom } from '@/components/shared/layout/Card';
+import { Screen } from '@/components/shared/layout/Screen';
+import { AppText } from '@/components/shared/text/AppText';
 import { ACTIVITY_IDS, summarize } from '@/services/records/attempts';
 import { useStore } from '@/store';
 
 export function ProgressScreen(): ReactNode {
   const attempts = useStore((state) => state.attempts);
-  const rowsDrawn = useRowsInBatches(attempts.length, 10);
-  const summaries = useMemo(
-    () => ACTIVITY_IDS.map((activity) => summarize(attempts, activity)),
-    [attempts]
-  );
-  const lengths = summaries.map(({ recent }) => recent.length);
-  const rowsAbove = (index: number): number => lengths.slice(0, index).reduce((a, b) => a + b, 0);
+  const sections = ACTIVITY_IDS.map((activity) => {
+    const { recent, ...summary } = summarize(attempts, activity);
+    return { key: activity, activity, data: recent, ...summary };
+  });
 
   return (
-    <ScreenFrame title="Progress" readOnly>
+    <Screen title="Progress">
       {attempts.length === 0 ? (
         <Card>
           <AppText testID="progress-empty" size="md" centered>
@@ -28,15 +25,23 @@ export function ProgressScreen(): ReactNode {
           </AppText>
         </Card>
       ) : (
-        ACTIVITY_IDS.map((activity, index) => (
-          <ActivityCard
-            key={activity}
-            activity={activity}
-            summary={summaries[index]}
-            rows={clamp(rowsDrawn - rowsAbove(index), 0, lengths[index])}
-          />
-        ))
+        <SectionList
+          // It has no control of its own, so this lets a keyboard scroll it.
+          tabIndex={0}
+          sections={sections}
+          initialNumToRender={14}
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) => (
+            <ActivityHeader
+              activity={section.activity}
+              count={section.count}
+              bestStars={section.bestStars}
+            />
+          )}
+          renderItem={({ item }) => <AttemptRow attempt={item} />}
+          renderSectionFooter={() => <CardBottom />}
+        />
       )}
-    </ScreenFrame>
+    </Screen>
   );
 }

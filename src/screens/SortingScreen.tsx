@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Dialog, dialogRoom } from '@/components/Dialog';
-import { BoardFrame } from '@/components/drag/BoardFrame';
-import { Factorization } from '@/components/factorization/Factorization';
-import { Message } from '@/components/Message';
+import { Watching } from '@/components/factorization/Watching';
+import { BoardLayout, BoardScreen } from '@/components/shared/layout/BoardScreen';
+import { Dialog } from '@/components/shared/layout/Dialog';
+import { Slot } from '@/components/shared/layout/Slot';
+import { Message } from '@/components/shared/text/Message';
+import { StatusLine } from '@/components/shared/text/StatusLine';
 import { RoundResult } from '@/components/sorting/RoundResult';
 import { SortingBoard } from '@/components/sorting/SortingBoard';
-import { StatusLine } from '@/components/StatusLine';
-import { useMoves } from '@/hooks/useMoves';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHoldMs, useStepMs } from '@/hooks/usePacing';
 import { useSortingRound } from '@/hooks/useSortingRound';
 import { useViewport } from '@/hooks/useViewport';
@@ -22,36 +23,52 @@ const GAMES = {
 
 export function SortingScreen({ route }: ScreenProps<keyof typeof GAMES>): ReactNode {
   const { kind, activity } = GAMES[route.name];
-  const viewport = useViewport();
-  const { width, height, messageLine, gap } = viewport;
-  const { back } = useMoves();
+  const { width, columnWidth, height, wide } = useViewport();
+  const { back } = useAppNavigation();
   const holdMs = useHoldMs();
   const stepMs = useStepMs();
-  const game = useSortingRound(activity, kind);
-  const { round, result, opened } = game;
+  const { round, message, result, opened, drop, hold, closeOpened, playAgain } = useSortingRound(
+    activity,
+    kind
+  );
   if (!round) return null;
 
   return (
-    <BoardFrame title={ACTIVITY_TITLES[activity]}>
-      <StatusLine progress={writeFound(round)} mistakes={round.mistakes} />
-      <Message text={game.message} />
-      <SortingBoard
-        kind={kind}
-        round={round}
-        width={width}
-        height={height - 3 * messageLine - 2 * gap}
-        holdMs={holdMs}
-        onDrop={game.drop}
-        onHold={game.hold}
-        result={
-          result && <RoundResult attempt={result} onPlayAgain={game.playAgain} onHome={back} />
+    <BoardScreen spread title={ACTIVITY_TITLES[activity]}>
+      <BoardLayout
+        words={
+          <>
+            <StatusLine progress={writeFound(round)} mistakes={round.mistakes} />
+            <Message text={message} />
+          </>
         }
-      />
+      >
+        <Slot minHeight={wide ? 180 : 330}>
+          {(size) => (
+            <SortingBoard
+              kind={kind}
+              round={round}
+              holdMs={holdMs}
+              onDrop={drop}
+              onHold={hold}
+              result={
+                result && <RoundResult attempt={result} onPlayAgain={playAgain} onHome={back} />
+              }
+              {...size}
+            />
+          )}
+        </Slot>
+      </BoardLayout>
       {opened && (
-        <Dialog testID="overlay" title={`Prime factors of ${opened}`} onClose={game.closeOpened}>
-          <Factorization key={opened} n={opened} stepMs={stepMs} {...dialogRoom(viewport)} />
+        <Dialog
+          testID="overlay"
+          title={`Prime factors of ${opened}`}
+          onClose={closeOpened}
+          fill={{ width: wide ? width : columnWidth, height }}
+        >
+          <Watching key={opened} n={opened} stepMs={stepMs} />
         </Dialog>
       )}
-    </BoardFrame>
+    </BoardScreen>
   );
 }

@@ -5,6 +5,7 @@ export const palette = {
   tint: '#DBEAFE',
   wash: '#E8F1FD',
   line: '#BFD3EE',
+
   scrim: 'rgba(15, 23, 42, 0.6)',
 
   ink: '#1E293B',
@@ -15,9 +16,11 @@ export const palette = {
   accent: '#2563EB',
   accentDark: '#1D4ED8',
   prime: '#15803D',
-  primeGlow: '#86EFAC',
+  primeGlow: '#BBF7D0',
   composite: '#6D28D9',
   compositeTint: '#EDE9FE',
+  compositeWash: '#DDD6FE',
+  crossedOut: '#A78BFA',
   neither: '#5F6672',
   neitherTint: '#C5C8CE',
 

@@ -7,6 +7,11 @@ export const timings = {
   shake: 420,
   appear: 240,
   sweep: 520,
+  sieve: 1400,
+  dots: 700,
+  /** Long enough to see the child's own order before the primes slide out of it. */
+  beforeGather: 700,
+  gather: 800,
 } as const;
 
 /** A cell division fills this much of its step, so that it rests before the next one. */

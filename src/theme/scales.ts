@@ -1,6 +1,6 @@
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
-export const corner = { sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export const corner = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
 
 export const textSize = { xs: 12, sm: 14, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 
@@ -13,5 +13,3 @@ export const LINE_HEIGHT = 1.25;
 
 /** The smallest control that a child has to hit. */
 export const TARGET = 48;
-
-export const TITLE_BAR_HEIGHT = 52;

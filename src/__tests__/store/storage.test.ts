@@ -25,14 +25,14 @@ test('a fresh install has defaults, no notice and writes nothing', async () => {
     settings: settings(),
     pairs: [],
     attempts: [],
-    loadTrouble: false,
+    loadFailed: false,
   });
   expect(storage.writes).toEqual([]);
 });
 
 test('what the first release stored loads whole', async () => {
   const app = await launch(memoryStorage(released));
-  expect(app()).toMatchObject({ ...released, loadTrouble: false });
+  expect(app()).toMatchObject({ ...released, loadFailed: false });
   expect(summarize(app().attempts, 'pickPrimes')).toMatchObject({ count: 42, bestStars: 3 });
 });
 
@@ -67,9 +67,9 @@ describe('damaged data', () => {
         expect((await launch(storage))()).toMatchObject({
           ...released,
           [key]: fresh,
-          loadTrouble: true,
+          loadFailed: true,
         });
-        expect((await launch(storage))().loadTrouble).toBe(false);
+        expect((await launch(storage))().loadFailed).toBe(false);
       }
     );
   });
@@ -92,8 +92,8 @@ describe('damaged data', () => {
       pairs: [released.pairs[0]],
       attempts: [good, other],
     };
-    expect((await launch(storage))()).toMatchObject({ ...kept, loadTrouble: true });
-    expect((await launch(storage))()).toMatchObject({ ...kept, loadTrouble: false });
+    expect((await launch(storage))()).toMatchObject({ ...kept, loadFailed: true });
+    expect((await launch(storage))()).toMatchObject({ ...kept, loadFailed: false });
   });
 });
 
@@ -106,7 +106,7 @@ describe('a key whose read failed', () => {
 
   test('gives defaults and the notice, and is left alone while it stays unreadable', async () => {
     const { storage, app } = await launchUnread();
-    expect(app()).toMatchObject({ settings: settings(), attempts: [], loadTrouble: true });
+    expect(app()).toMatchObject({ settings: settings(), attempts: [], loadFailed: true });
     await app().saveAttempt(played());
     expect(countOf(app)).toBe(1);
     expect(storage.writes).toEqual([]);
@@ -149,7 +149,7 @@ describe('writes', () => {
     storage.failingWrites = 2;
     await app().saveAttempt(played());
     expect(storage.writes).toEqual(['attempts', 'attempts']);
-    expect([storage.peek('attempts'), app().loadTrouble]).toEqual([null, false]);
+    expect([storage.peek('attempts'), app().loadFailed]).toEqual([null, false]);
     await app().changeSettings({ soundOn: false });
     expect(storage.peek('attempts')).toHaveLength(1);
   });

@@ -1,40 +1,86 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Caption } from '@/services/teaching/chartText';
-import { corner, palette, space } from '@/theme';
+import { useAnnouncement } from '@/components/shared/accessibility';
+import { Button } from '@/components/shared/controls/Buttons';
+import { Card } from '@/components/shared/layout/Card';
+import { Slot } from '@/components/shared/layout/Slot';
+import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
+import { Message } from '@/components/shared/text/Message';
+import { useViewport } from '@/hooks/useViewport';
+import type { Caption } from '@/services/teaching/dots';
+import { palette, space } from '@/theme';
 
-import { AppText } from '../AppText';
-import type { FillTone } from '../grid/GridFill';
-import { useSpokenOnIos } from '../Message';
+import { Dots } from './Dots';
 
 interface ChartCaptionProps {
   caption: Caption;
-  tone: FillTone;
-  /** On a tall screen it fills the room under the chart. */
-  large: boolean;
+  nextID: string;
+  onNext: () => void;
 }
 
-export function ChartCaption({
-  caption: { lead, text },
-  tone,
-  large,
-}: ChartCaptionProps): ReactNode {
-  useSpokenOnIos(`${lead}. ${text}`);
+const COLORS: Record<Caption['subject'], string> = {
+  prime: palette.prime,
+  composite: palette.composite,
+  neither: palette.neither,
+  multiple: palette.accent,
+  other: palette.muted,
+};
+
+/** From this window height, the card takes a share of it for the dots. Below it, words come first. */
+const DOTS_FROM = 645;
+const CARD_SHARE = 0.3;
+
+/** In less than this, the dots would be specks. */
+const SHORTEST_DOTS = 40;
+
+export function ChartCaption({ caption, nextID, onNext }: ChartCaptionProps): ReactNode {
+  const { headline, subject, text, dots, next } = caption;
+  const { height, wide, roomy, zoom, gap, target } = useViewport();
+  const color = COLORS[subject];
+  const live = useAnnouncement(headline);
+  const room = wide ? styles.grow : height >= DOTS_FROM && { minHeight: CARD_SHARE * height };
   return (
-    <View accessible aria-live="polite" style={[styles.caption, large && styles.card]}>
-      <AppText testID="message" centered size={large ? 'lg' : undefined}>
-        <AppText bold size={large ? 'xxl' : undefined} color={palette[tone]}>
-          {`${lead}\n`}
-        </AppText>
-        {/* In an element of its own: changing bare text slows a browser's first switch. */}
-        <Text>{large ? text.replaceAll('. ', '.\n') : text}</Text>
+    <Card style={[styles.card, room, { paddingVertical: gap, paddingHorizontal: 2 * gap }]}>
+      <AppText
+        testID="headline"
+        bold
+        centered
+        size={roomy ? 'xl' : 'md'}
+        mostGrowth={TITLE_GROWTH}
+        color={color}
+        {...live}
+      >
+        {headline}
       </AppText>
-    </View>
+      <Slot>
+        {(size) =>
+          size.height >= SHORTEST_DOTS && (
+            <Dots key={dots.count} dots={dots} color={color} zoom={zoom} {...size} />
+          )
+        }
+      </Slot>
+      <View style={[styles.bottom, { gap: 2 * gap }]}>
+        <Message text={text} lines={4} centered={!next} style={styles.words} />
+        {next && (
+          <Button
+            key={nextID}
+            testID={nextID}
+            label={next}
+            compact
+            onPress={onNext}
+            style={[styles.next, { width: target * (roomy ? 1.7 : 1.5) }]}
+          />
+        )}
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { flexGrow: 1, justifyContent: 'center' },
-  card: { padding: space.md, borderRadius: corner.lg, backgroundColor: palette.surface },
+  card: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
+  bottom: { flexShrink: 1, flexDirection: 'row' },
+  words: { flex: 1, flexGrow: 1 },
+  next: { alignSelf: 'flex-end', marginBottom: space.xs, paddingHorizontal: 0 },
 });

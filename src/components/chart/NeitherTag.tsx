@@ -1,33 +1,39 @@
 import CornerLeftDown from 'lucide-react-native/icons/corner-left-down';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { useViewport } from '@/hooks/useViewport';
-import { palette } from '@/theme';
+import { COLUMNS } from '@/components/shared/grid/gridShapes';
+import { PictureText } from '@/components/shared/text/AppText';
+import { palette, textSize, typeface } from '@/theme';
 
-import { AppText } from '../AppText';
-import { COLUMNS } from '../grid/gridShapes';
-
-/** Keeps it on one line, next to the circle that it points at. */
-const TAG_GROWTH = 1.25;
+/** In cells. */
+export const TAG_HEIGHT = 0.6;
 
 /** The word is too long for the circle of 1, so it stands above and points down at it. */
-export const NeitherTag = memo(function NeitherTag({ pitch }: { pitch: number }) {
-  const arrow = 16 * useViewport().zoom;
+export function NeitherTag({ pitch }: { pitch: number }): ReactNode {
+  const arrow = Math.ceil(pitch * 0.45);
+  const fontSize = Math.max(textSize.xs, Math.round(pitch * 0.38));
   return (
-    <View style={[styles.tag, { width: pitch * COLUMNS, paddingLeft: pitch / 2 - arrow * 0.38 }]}>
+    <View
+      style={[
+        styles.tag,
+        {
+          width: pitch * COLUMNS,
+          height: pitch * TAG_HEIGHT,
+          paddingLeft: pitch / 2 - arrow * 0.38,
+        },
+      ]}
+    >
       <CornerLeftDown size={arrow} color={palette.neither} strokeWidth={2.5} />
-      <AppText size="sm" mostGrowth={TAG_GROWTH} color={palette.neither} style={styles.words}>
-        <AppText size="sm" mostGrowth={TAG_GROWTH} bold color={palette.neither}>
-          neither
-        </AppText>{' '}
-        prime nor composite
-      </AppText>
+      <PictureText style={[styles.words, { fontSize }]}>
+        <Text style={styles.stressed}>neither</Text> prime nor composite
+      </PictureText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tag: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  words: { flex: 1, paddingBottom: 3 },
+  words: { alignSelf: 'center', color: palette.neither, fontFamily: typeface.regular },
+  stressed: { fontFamily: typeface.bold },
 });

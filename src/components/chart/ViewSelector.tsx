@@ -1,13 +1,12 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TouchesFor } from '@/hooks/usePreview';
+import { type Segment, Segments } from '@/components/shared/controls/Segments';
+import { AppText } from '@/components/shared/text/AppText';
+import { useViewport } from '@/hooks/useViewport';
 import { viewName } from '@/services/teaching/chartText';
 import { CHART_VIEWS, type ChartView, multipleBase } from '@/services/teaching/chartViews';
 import { corner, palette, space } from '@/theme';
-
-import { AppText } from '../AppText';
-import { type Segment, Segments } from '../Segments';
 
 const KINDS: Segment<ChartView>[] = [
   { value: 'primes', label: 'Primes', testID: 'view-primes', color: palette.prime },
@@ -24,33 +23,41 @@ const MULTIPLES: Segment<ChartView>[] = CHART_VIEWS.filter(multipleBase).map((vi
 interface ViewSelectorProps {
   value: ChartView;
   onChange: (view: ChartView) => void;
-  touchesFor: TouchesFor<ChartView>;
 }
 
-export const ViewSelector = memo(function ViewSelector(props: ViewSelectorProps) {
+/** One track for all eight views. Where there is width, the multiples' name shares their row. */
+export function ViewSelector(props: ViewSelectorProps): ReactNode {
+  const { panelWidth, target } = useViewport();
+  const inline = panelWidth >= (MULTIPLES.length + 1.4) * target;
   return (
-    <View style={styles.card}>
-      <Segments label="Kinds of number" size="md" onCard segments={KINDS} {...props} />
-      <View style={styles.divider}>
-        <View style={styles.rule} />
-        <AppText size="sm" color={palette.muted}>
-          Multiples of
+    <View style={styles.track}>
+      <Segments label="Kinds of number" size="md" segments={KINDS} {...props} />
+      <View style={[styles.multiples, inline && styles.inline]}>
+        <AppText
+          size="xs"
+          centered
+          color={palette.muted}
+          mostGrowth={inline ? 1 : undefined}
+          style={inline && styles.name}
+        >
+          {inline ? 'Multiples\nof' : 'Multiples of'}
         </AppText>
-        <View style={styles.rule} />
+        <Segments
+          label="Multiples"
+          size="lg"
+          segments={MULTIPLES}
+          style={inline && styles.fill}
+          {...props}
+        />
       </View>
-      <Segments label="Multiples" size="lg" onCard segments={MULTIPLES} {...props} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.md, backgroundColor: palette.surface },
-  divider: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-  },
-  rule: { flex: 1, height: 1, backgroundColor: palette.tint },
+  track: { borderRadius: corner.md, backgroundColor: palette.surface },
+  multiples: { borderTopWidth: 2, borderTopColor: palette.background },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  name: { paddingLeft: space.sm, paddingRight: space.xs },
+  fill: { flex: 1 },
 });

@@ -1,12 +1,13 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { type ReactNode, useState } from 'react';
 
+import { useAnnouncement } from '@/components/shared/accessibility';
+import { Button } from '@/components/shared/controls/Buttons';
+import { Card } from '@/components/shared/layout/Card';
+import { Dialog } from '@/components/shared/layout/Dialog';
+import { AppText } from '@/components/shared/text/AppText';
 import { palette } from '@/theme';
 
-import { AppText } from '../AppText';
-import { Button } from '../Buttons';
-import { Card } from '../Card';
-import { Dialog } from '../Dialog';
 import { Section } from './Section';
 
 interface ClearSectionProps {
@@ -17,10 +18,14 @@ interface ClearSectionProps {
 export function ClearSection({ hasProgress, onClear }: ClearSectionProps): ReactNode {
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
+  const status = hasProgress
+    ? 'Attempts and stars are saved on this device.'
+    : 'No progress is saved.';
+  const live = useAnnouncement(hasProgress ? undefined : status);
   return (
     <Section icon={ChartColumn} title="Progress">
-      <AppText aria-live="polite" color={palette.muted}>
-        {hasProgress ? 'Attempts and stars are saved on this device.' : 'No progress is saved.'}
+      <AppText {...live} color={palette.muted}>
+        {status}
       </AppText>
       <Button
         testID="clear-progress"

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/shared/accessibility';
+import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import { corner, palette, space, textSize, typeface } from '@/theme';
 
-import { AppText } from '../AppText';
-import { useSpokenOnIos } from '../Message';
-
 export function FormProblem({ words, testID }: { words?: string; testID: string }): ReactNode {
-  useSpokenOnIos(words);
+  const live = useAnnouncement(words);
   return (
     words && (
-      <AppText role="alert" testID={testID} size="sm" color={palette.caution}>
+      <AppText role="alert" {...live} testID={testID} size="sm" color={palette.caution}>
         {words}
       </AppText>
     )

@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/components/shared/accessibility';
+import { Button } from '@/components/shared/controls/Buttons';
+import { Card } from '@/components/shared/layout/Card';
+import { AppText } from '@/components/shared/text/AppText';
+import { useInForeground } from '@/hooks/useInForeground';
 import { askGateQuestion, opensGate } from '@/services/activities/gate';
 import { palette, space } from '@/theme';
 
-import { AppText } from '../AppText';
-import { Button } from '../Buttons';
-import { Card } from '../Card';
 import { Field } from './Field';
 
 export function Gate({ onOpen }: { onOpen: () => void }): ReactNode {
@@ -14,18 +16,32 @@ export function Gate({ onOpen }: { onOpen: () => void }): ReactNode {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
 
-  function submit(): void {
-    if (opensGate(question, typed)) return onOpen();
-    if (typed.trim() === '') return setProblem('Type the answer in digits.');
-    setProblem('That is not it. Here is a new question.');
-    setQuestion(askGateQuestion(Math.random, question));
+  const live = useAnnouncement(question.words);
+
+  function askAgain(why?: string): void {
+    setQuestion((old) => askGateQuestion(Math.random, old));
     setTyped('');
+    setProblem(why);
+  }
+
+  // A child who leaves to fetch a calculator comes back to another question.
+  const inForeground = useInForeground();
+  const [wasInForeground, setWasInForeground] = useState(inForeground);
+  if (inForeground !== wasInForeground) {
+    setWasInForeground(inForeground);
+    if (inForeground) askAgain();
+  }
+
+  function submit(): void {
+    if (opensGate(question, typed)) onOpen();
+    else if (typed.trim() === '') setProblem('Type the answer in digits.');
+    else askAgain('That is not it. Here is a new question.');
   }
 
   return (
     <Card style={styles.card}>
       <AppText color={palette.muted}>This part is for parents and teachers.</AppText>
-      <AppText testID="gate-question" aria-live="polite" bold size="lg">
+      <AppText testID="gate-question" {...live} bold size="lg">
         {question.words}
       </AppText>
       <Field
@@ -36,7 +52,7 @@ export function Gate({ onOpen }: { onOpen: () => void }): ReactNode {
         problem={problem}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        button={<Button testID="gate-submit" label="Enter" onPress={submit} />}
+        button={<Button testID="gate-submit" label="Enter" pressRule="shifts" onPress={submit} />}
       />
     </Card>
   );

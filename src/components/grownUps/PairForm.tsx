@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
+import { Button } from '@/components/shared/controls/Buttons';
 import { checkPairDraft, type PairDraft, type PairProblems } from '@/services/records/pairForm';
 import type { PairFields, SavedPair } from '@/services/records/pairs';
 import { space } from '@/theme';
 
-import { Button } from '../Buttons';
 import { Field, FormProblem } from './Field';
 
 interface PairFormProps {
@@ -57,11 +57,24 @@ export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormP
       <Field
         label="Label (optional)"
         {...field('label')}
-        button={<Button testID="pair-save" label={edited ? 'Save' : 'Add'} onPress={submit} />}
+        button={
+          <Button
+            testID="pair-save"
+            label={edited ? 'Save' : 'Add'}
+            pressRule="shifts"
+            onPress={submit}
+          />
+        }
       />
       <FormProblem testID="pair-problem" words={problems.pair} />
       {edited && (
-        <Button testID="pair-cancel" label="Cancel editing" look="quiet" onPress={onCancel} />
+        <Button
+          testID="pair-cancel"
+          label="Cancel editing"
+          look="quiet"
+          pressRule="shifts"
+          onPress={onCancel}
+        />
       )}
     </>
   );

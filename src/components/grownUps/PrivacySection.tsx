@@ -1,10 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { type Fact, Facts } from '../Facts';
+import { type Definition, DefinitionList } from '@/components/shared/text/DefinitionList';
+
 import { Section } from './Section';
 
-const POLICY: Fact[] = [
+const POLICY: Definition[] = [
   [
     'Nothing leaves this device',
     'There are no ads, purchases, accounts, tracking or links. The app asks for no permissions and does not use the internet.',
@@ -30,7 +31,7 @@ const POLICY: Fact[] = [
 export function PrivacySection(): ReactNode {
   return (
     <Section icon={ShieldCheck} title="Privacy">
-      <Facts facts={POLICY} />
+      <DefinitionList items={POLICY} />
     </Section>
   );
 }

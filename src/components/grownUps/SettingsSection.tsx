@@ -1,10 +1,12 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Segments } from '@/components/shared/controls/Segments';
+import { AppText } from '@/components/shared/text/AppText';
 import type { Settings } from '@/services/records/settings';
+import { palette } from '@/theme';
 
-import { AppText } from '../AppText';
-import { Segments } from '../Segments';
 import { Section, SectionRow } from './Section';
 
 interface SettingsSectionProps {
@@ -23,7 +25,7 @@ export function SettingsSection({ settings, onChange }: SettingsSectionProps): R
         <AppText size="md">{title}</AppText>
         <Segments
           role="radio"
-          onCard
+          style={styles.track}
           label={title}
           segments={options.map(([value, label]) => ({ value, label, testID: `${name}-${value}` }))}
           value={settings[name]}
@@ -54,3 +56,5 @@ export function SettingsSection({ settings, onChange }: SettingsSectionProps): R
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ track: { backgroundColor: palette.background } });

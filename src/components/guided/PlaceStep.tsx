@@ -1,23 +1,23 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Draggable } from '@/components/shared/drag/Draggable';
+import { useDragBoard } from '@/components/shared/drag/useDragBoard';
+import { ZoneLight } from '@/components/shared/drag/ZoneLight';
+import { Card } from '@/components/shared/layout/Card';
+import { Disc } from '@/components/shared/shapes/Disc';
+import { centeredAt, type Size } from '@/components/shared/shapes/geometry';
+import { PictureText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import type { GuidedState, Source } from '@/services/activities/guided';
 import { type Region, REGIONS } from '@/services/numbers/sharedPrimes';
-import { palette, space } from '@/theme';
+import { palette, space, textSize } from '@/theme';
 
-import { Figure } from '../AppText';
-import { Card } from '../Card';
-import { Disc } from '../Disc';
-import { Draggable } from '../drag/Draggable';
-import { useDragBoard } from '../drag/useDragBoard';
-import { ZoneLight } from '../drag/ZoneLight';
-import { centeredAt, type Room } from '../geometry';
 import { layOutPlacing } from './placingLayout';
 import { Venn } from './Venn';
 import { ZONE_OF } from './vennLayout';
 
-interface PlaceStepProps extends Room {
+interface PlaceStepProps extends Size {
   state: GuidedState;
   onDrop: (index: number, region: Region) => void;
 }
@@ -25,12 +25,8 @@ interface PlaceStepProps extends Room {
 const SOURCES: Source[] = ['a', 'b'];
 
 export function PlaceStep({ state, width, height, onDrop }: PlaceStepProps): ReactNode {
-  const { a, b } = state;
   const { target, zoom } = useViewport();
-  const layout = useMemo(
-    () => layOutPlacing([a, b], { width, height }, target),
-    [a, b, width, height, target]
-  );
+  const layout = layOutPlacing([state.a, state.b], { width, height }, target);
   const { venn, leafSize } = layout;
   const { board, pickedUp, tapZone } = useDragBoard(venn.circles, (index, zone) => {
     const region = REGIONS.find((candidate) => ZONE_OF[candidate] === zone);
@@ -38,8 +34,8 @@ export function PlaceStep({ state, width, height, onDrop }: PlaceStepProps): Rea
   });
 
   return (
-    <View style={[styles.board, { height: layout.height }]}>
-      <Venn state={state} layout={venn} onTapRegion={(region) => tapZone(ZONE_OF[region])} />
+    <View style={{ width, height: layout.height }}>
+      <Venn state={state} layout={venn} onTapZone={tapZone} />
       {REGIONS.map((region) => (
         <ZoneLight
           key={region}
@@ -56,7 +52,9 @@ export function PlaceStep({ state, width, height, onDrop }: PlaceStepProps): Rea
           key={source}
           style={[styles.tray, centeredAt(layout.trays[side], layout.trayWidth, layout.trayHeight)]}
         >
-          <Figure style={[styles.title, { fontSize: 14 * zoom }]}>Primes of {state[source]}</Figure>
+          <PictureText style={[styles.title, { fontSize: textSize.sm * zoom }]}>
+            Primes of {state[source]}
+          </PictureText>
         </Card>
       ))}
       {state.placements.map(
@@ -81,7 +79,6 @@ export function PlaceStep({ state, width, height, onDrop }: PlaceStepProps): Rea
 }
 
 const styles = StyleSheet.create({
-  board: { zIndex: 1, userSelect: 'none' },
   tray: { alignItems: 'center', padding: space.xs },
   title: { color: palette.muted },
 });

@@ -1,56 +1,47 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
+import { Holdable } from '@/components/shared/hold/Holdable';
+import { PictureCard } from '@/components/shared/layout/Card';
+import { Slot } from '@/components/shared/layout/Slot';
+import { FactorTree, LARGEST_RADIUS } from '@/components/shared/tree/FactorTree';
+import type { CellControl } from '@/components/shared/tree/TreeCell';
+import { layOutNotedTree, leastTreeHeight } from '@/components/shared/tree/treeLayout';
+import { useViewport } from '@/hooks/useViewport';
 import type { FactorNode } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
 
-import { PICTURE_INSET, PictureCard } from '../Card';
-import type { Room } from '../geometry';
-import { Holdable } from '../hold/Holdable';
-import { FactorTree } from '../tree/FactorTree';
-import type { WrapCell } from '../tree/TreeCell';
-
-interface SplitStepProps extends Room {
+interface SplitStepProps {
   tree: FactorNode;
   holdMs: number;
   stepMs: number;
-  onHold: (value: number) => void;
+  onHold: (cell: FactorNode) => void;
 }
 
-/** Keeps six levels far enough apart for a finger. */
-const LEAST_HEIGHT = 290;
-
-export function SplitStep({
-  tree,
-  width,
-  height,
-  holdMs,
-  stepMs,
-  onHold,
-}: SplitStepProps): ReactNode {
-  const wrapCell = useCallback<WrapCell>(
-    ({ value, radius, ...identity }, face) => (
-      <Holdable
-        {...identity}
-        size={2 * radius}
-        holdMs={holdMs}
-        refuses={isPrime(value)}
-        onHold={() => onHold(value)}
-      >
-        {face}
-      </Holdable>
-    ),
-    [holdMs, onHold]
+export function SplitStep({ tree, holdMs, stepMs, onHold }: SplitStepProps): ReactNode {
+  const { zoom } = useViewport();
+  const holdable: CellControl = ({ cell, radius, box, ...rest }) => (
+    <Holdable
+      {...rest}
+      center={{ x: box / 2, y: box / 2 }}
+      size={2 * radius}
+      holdMs={holdMs}
+      refuses={isPrime(cell.value)}
+      onHold={() => onHold(cell)}
+    />
   );
   return (
-    <PictureCard testID="picture">
-      <FactorTree
-        tree={tree}
-        stepMs={stepMs}
-        wrapCell={wrapCell}
-        withNotes
-        width={width - 2 * PICTURE_INSET}
-        height={Math.max(LEAST_HEIGHT, height - 2 * PICTURE_INSET)}
-      />
+    <PictureCard>
+      <Slot minHeight={leastTreeHeight(6)}>
+        {(size) => (
+          <FactorTree
+            tree={tree}
+            layout={layOutNotedTree(tree.value, size, LARGEST_RADIUS * zoom)}
+            stepMs={stepMs}
+            control={holdable}
+            {...size}
+          />
+        )}
+      </Slot>
     </PictureCard>
   );
 }

@@ -1,32 +1,39 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
 
+import { imageProps } from '@/components/shared/accessibility';
+import type { Zone } from '@/components/shared/drag/zones';
+import { ZoneTarget } from '@/components/shared/drag/ZoneTarget';
+import { Disc } from '@/components/shared/shapes/Disc';
+import { Drawing } from '@/components/shared/shapes/Drawing';
+import { centeredAt } from '@/components/shared/shapes/geometry';
+import { PictureText } from '@/components/shared/text/AppText';
+import { regionNames } from '@/services/activities/activityText';
 import { type GuidedState, placedPrimes } from '@/services/activities/guided';
 import { type Region, REGIONS } from '@/services/numbers/sharedPrimes';
-import { palette } from '@/theme';
+import { palette, TARGET, textSize } from '@/theme';
 
-import { Figure } from '../AppText';
-import { Disc, spokenAs } from '../Disc';
-import { centeredAt } from '../geometry';
 import type { VennLayout } from './vennLayout';
 
 interface VennProps {
   state: GuidedState;
   layout: VennLayout;
   /** Without it, the regions are only a picture. */
-  onTapRegion?: (region: Region) => void;
+  onTapZone?: (zone: Zone) => void;
 }
 
-export function Venn({ state, layout, onTapRegion }: VennProps): ReactNode {
-  const { width, height, regionWidth, outlines, middles } = layout;
+export function Venn({ state, layout, onTapZone }: VennProps): ReactNode {
+  const { width, height, regionWidth, outlines, middles, circles } = layout;
   const placed = placedPrimes(state);
-  const names = { left: `Only ${state.a}`, shared: 'Shared', right: `Only ${state.b}` };
-  const radius = Math.max(13, regionWidth * 0.15);
+  const names = regionNames(state);
+  const radius = Math.max(11, regionWidth * 0.15);
+  const labelOf = (region: Region): string =>
+    `${names[region]}: ${placed[region].join(', ') || 'empty'}`;
 
   return (
     <View style={{ width, height }}>
-      <Svg width={width} height={height}>
+      <Drawing width={width} height={height}>
         {REGIONS.map((region) => (
           <Path
             key={region}
@@ -36,43 +43,53 @@ export function Venn({ state, layout, onTapRegion }: VennProps): ReactNode {
             strokeWidth={2}
           />
         ))}
-      </Svg>
-      {REGIONS.map((region) => {
-        const label = `${names[region]}: ${placed[region].join(', ') || 'empty'}`;
-        const box = {
-          testID: `region-${region}`,
-          style: [styles.region, centeredAt(middles[region], regionWidth, regionWidth * 1.2)],
-          children: (
-            <>
-              <Figure style={[styles.name, { fontSize: Math.max(14, radius * 0.95) }]}>
-                {names[region]}
-              </Figure>
-              <View style={[styles.primes, { width: 4 * radius + 3 }]}>
-                {placed[region].map((prime, index) => (
-                  <Disc key={index} value={prime} radius={radius} look="prime" />
-                ))}
-              </View>
-            </>
-          ),
-        };
-        return onTapRegion ? (
-          <Pressable
+      </Drawing>
+      {REGIONS.map((region) => (
+        <View
+          key={region}
+          {...(onTapZone
+            ? { 'aria-hidden': true }
+            : { testID: `region-${region}`, ...imageProps(labelOf(region)) })}
+          style={[styles.region, centeredAt(middles[region], regionWidth, regionWidth * 1.2)]}
+        >
+          <PictureText style={{ fontSize: Math.max(textSize.sm, radius * 0.95) }}>
+            {names[region]}
+          </PictureText>
+          <View style={[styles.primes, { width: 4 * radius + 3 }]}>
+            {placed[region].map((prime, index) => (
+              <Disc key={index} value={prime} radius={radius} look="prime" />
+            ))}
+          </View>
+        </View>
+      ))}
+      {onTapZone && (
+        <ZoneTarget
+          circles={circles}
+          center={middles.shared}
+          size={{ width, height }}
+          onTap={onTapZone}
+        />
+      )}
+      {onTapZone &&
+        REGIONS.map((region) => (
+          <ZoneTarget
             key={region}
-            role="button"
-            aria-label={label}
-            onPress={() => onTapRegion(region)}
-            {...box}
+            testID={`region-${region}`}
+            label={labelOf(region)}
+            circles={circles}
+            center={middles[region]}
+            size={BUTTON}
+            onTap={onTapZone}
           />
-        ) : (
-          <View key={region} {...spokenAs(label)} {...box} />
-        );
-      })}
+        ))}
     </View>
   );
 }
 
+/** Small enough to lie well inside its region, since a browser nudges a tap towards a button. */
+const BUTTON = { width: TARGET, height: TARGET };
+
 const styles = StyleSheet.create({
   region: { alignItems: 'center', justifyContent: 'center', gap: 2 },
-  name: { color: palette.ink },
   primes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
 });

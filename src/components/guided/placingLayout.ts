@@ -1,8 +1,10 @@
-import type { NumberPair } from '@/services/activities/suggestPair';
+import { widthClearOfEdges } from '@/components/shared/drag/edges';
+import type { Point, Size } from '@/components/shared/shapes/geometry';
+import type { NumberPair } from '@/services/numbers/numberPair';
 import { primeFactors } from '@/services/numbers/primes';
+import { clamp } from '@/services/numbers/range';
 import { space } from '@/theme';
 
-import type { Point, Room } from '../geometry';
 import { layOutVenn, type VennLayout } from './vennLayout';
 
 interface PlacingLayout {
@@ -17,23 +19,27 @@ interface PlacingLayout {
 }
 
 const TRAY_COLUMNS = 3;
-const LEAST_DIAGRAM_HEIGHT = 190;
+/** Two rows of leaves, under a diagram that still holds six primes in a region. */
+export const LEAST_PLACING_HEIGHT = 256;
 
 /** Under the diagram each number has a tray of its primes, on its own side. */
-export function layOutPlacing(pair: NumberPair, room: Room, target: number): PlacingLayout {
+export function layOutPlacing(pair: NumberPair, room: Size, target: number): PlacingLayout {
   const { width } = room;
-  const trayWidth = (width - space.sm) / 2;
-  const leafSize = Math.min(trayWidth / TRAY_COLUMNS, target * 1.25);
+  const trayWidth = Math.min((widthClearOfEdges(width) - space.sm) / 2, 4 * target);
+  const leafSize = Math.min(
+    trayWidth / TRAY_COLUMNS,
+    clamp(room.height / 6, 0.9 * target, 1.25 * target)
+  );
   const titleHeight = target / 2;
   const counts = pair.map((n) => primeFactors(n).length);
   const rows = Math.ceil(Math.max(...counts) / TRAY_COLUMNS);
   const trayHeight = titleHeight + rows * leafSize + space.xs;
 
-  const diagramRoom = Math.max(LEAST_DIAGRAM_HEIGHT, room.height - trayHeight - space.sm);
+  const diagramRoom = room.height - trayHeight - space.sm;
   const venn = layOutVenn({ width, height: diagramRoom });
   const trayTop = venn.height + space.sm + Math.min(space.md, diagramRoom - venn.height);
-  const trays = [trayWidth / 2, width - trayWidth / 2].map((x) => ({
-    x,
+  const trays = [-1, 1].map((side) => ({
+    x: (width + side * (trayWidth + space.sm)) / 2,
     y: trayTop + trayHeight / 2,
   }));
 

@@ -1,12 +1,11 @@
+import type { Zone } from '@/components/shared/drag/zones';
+import type { Circle, Point, Size } from '@/components/shared/shapes/geometry';
 import type { Region } from '@/services/numbers/sharedPrimes';
-
-import type { Zone } from '../drag/zones';
-import type { Point, Room, Round } from '../geometry';
 
 export const ZONE_OF: Record<Region, Zone> = { left: 1, right: 2, shared: 3 };
 
-export interface VennLayout extends Room {
-  circles: [Round, Round];
+export interface VennLayout extends Size {
+  circles: [Circle, Circle];
   middles: Record<Region, Point>;
   outlines: Record<Region, string>;
   /** Each of the three regions is this wide across its middle. */
@@ -14,7 +13,7 @@ export interface VennLayout extends Room {
 }
 
 /** Each circle's rim passes through the other's centre, which makes the regions equally wide. */
-export function layOutVenn({ width, height }: Room): VennLayout {
+export function layOutVenn({ width, height }: Size): VennLayout {
   const edge = 3;
   const radius = Math.min((width - 2 * edge) / 3, height / 2 - edge);
   const x = width / 2;

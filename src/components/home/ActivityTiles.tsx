@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
+import { Tappable } from '@/components/shared/controls/Buttons';
+import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import type { RouteName } from '@/navigation/routes';
 import { ACTIVITY_TITLES } from '@/services/activities/titles';
 import { corner, palette, space } from '@/theme';
 
-import { AppText } from '../AppText';
-import { Tappable } from '../Buttons';
-import { clamp } from '../geometry';
 import { type ArtName, TileArt } from './TileArt';
 
 const TILES: [ArtName, RouteName][] = [
@@ -23,23 +22,25 @@ const TILES: [ArtName, RouteName][] = [
 const TITLES = { chart: 'Chart', ...ACTIVITY_TITLES };
 
 export function ActivityTiles({ onOpen }: { onOpen: (route: RouteName) => void }): ReactNode {
-  const { width, height, target, gap } = useViewport();
-  const tileWidth = Math.floor((width - space.md) / 2);
-  const tileHeight = (height - 2 * target - 2 * space.md - 6 * gap) / 3;
-  const artHeight = clamp(tileHeight * 0.56, 56, tileWidth * 0.52);
+  const { width, columnWidth, height, wide, roomy, gap } = useViewport();
+  const columns = wide ? 3 : 2;
+  const between = roomy ? space.md : space.sm;
+  const tileWidth = Math.floor(((wide ? width : columnWidth) + between) / columns - between);
+  const artHeight = Math.floor(Math.min(height * (wide ? 0.17 : 0.125), tileWidth * 0.52));
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, { gap: between }]}>
       {TILES.map(([name, route]) => (
         <Tappable
           key={name}
           testID={`home-${name}`}
-          aria-label={TITLES[name]}
+
           onPress={() => onOpen(route)}
-          style={[styles.tile, { gap, minWidth: tileWidth }]}
+          style={[styles.tile, { gap, minWidth: tileWidth }, name === 'chart' && styles.first]}
         >
           <TileArt name={name} height={artHeight} />
           <AppText bold centered>
             {TITLES[name]}
+            {name === 'chart' && <Text style={styles.hint}> · Start here</Text>}
           </AppText>
         </Tappable>
       ))}
@@ -54,13 +55,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'stretch',
-    gap: space.md,
   },
   tile: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: corner.xl,
+    borderWidth: 3,
+    borderColor: palette.surface,
     backgroundColor: palette.surface,
   },
+  first: { borderColor: palette.accent },
+  hint: { color: palette.accent },
 });

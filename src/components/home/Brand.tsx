@@ -2,18 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { circlePath } from '@/components/shared/shapes/geometry';
+import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
+import { waistPath } from '@/components/shared/tree/divisionShapes';
 import { useViewport } from '@/hooks/useViewport';
-import { palette, space, TITLE_BAR_HEIGHT } from '@/theme';
-
-import { AppText, TITLE_GROWTH } from '../AppText';
-import { circlePath } from '../geometry';
-import { waistPath } from '../tree/divisionShapes';
+import { palette, space, TARGET } from '@/theme';
 
 export function Brand(): ReactNode {
   const { zoom, roomy } = useViewport();
   return (
-    <View style={[styles.brand, { minHeight: (roomy ? 72 : TITLE_BAR_HEIGHT) * zoom }]}>
-      <Svg width={52 * zoom} height={26 * zoom} viewBox="-26 -13 52 26">
+    <View style={[styles.brand, { minHeight: (roomy ? 72 : TARGET) * zoom }]}>
+      <Svg
+        aria-hidden
+        width={Math.ceil(52 * zoom)}
+        height={Math.ceil(26 * zoom)}
+        viewBox="-26 -13 52 26"
+      >
         <Path d={waistPath({ x: 0, y: 0, reach: 12 }, 13)} fill={palette.composite} />
         <Path d={circlePath(-12, 0, 13) + circlePath(12, 0, 13)} fill={palette.composite} />
         <Path

@@ -1,23 +1,35 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/components/shared/accessibility';
+import { Button } from '@/components/shared/controls/Buttons';
+import { Card } from '@/components/shared/layout/Card';
+import { AppText } from '@/components/shared/text/AppText';
 import { palette, space } from '@/theme';
-
-import { AppText } from '../AppText';
-import { Button } from '../Buttons';
-import { Card } from '../Card';
-import { useSpokenOnIos } from '../Message';
 
 const WORDS = "Progress couldn't be loaded";
 
 export function LoadNotice({ onDismiss }: { onDismiss: () => void }): ReactNode {
-  useSpokenOnIos(WORDS);
+  const live = useAnnouncement(WORDS);
   return (
     <Card style={styles.notice}>
-      <AppText testID="notice" role="alert" bold color={palette.caution} style={styles.words}>
+      <AppText
+        testID="notice"
+        role="alert"
+        {...live}
+        bold
+        color={palette.caution}
+        style={styles.words}
+      >
         {WORDS}
       </AppText>
-      <Button testID="notice-dismiss" label="OK" look="quiet" onPress={onDismiss} />
+      <Button
+        testID="notice-dismiss"
+        label="OK"
+        look="quiet"
+        pressRule="shifts"
+        onPress={onDismiss}
+      />
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
+import { circlePath } from '@/components/shared/shapes/geometry';
+import { waistPath } from '@/components/shared/tree/divisionShapes';
 import { countFrom } from '@/services/numbers/range';
 import type { Activity } from '@/services/records/attempts';
 import { palette, typeface } from '@/theme';
-
-import { circlePath } from '../geometry';
 
 export type ArtName = Activity | 'chart';
 
@@ -25,17 +25,15 @@ function Ball({ x, y, n, tone, r = 13 }: BallProps): ReactNode {
   return (
     <>
       {ringed && (
-        <Circle
-          cx={x}
-          cy={y}
-          r={r}
+        <Path
+          d={circlePath(x, y, r)}
           fill={palette.surface}
           stroke={palette.prime}
           strokeWidth={1.3}
         />
       )}
-      <Circle cx={x} cy={y} r={ringed ? r - 2 : r} fill={palette[tone ?? 'tint']} />
-      <Text
+      <Path d={circlePath(x, y, ringed ? r - 2 : r)} fill={palette[tone ?? 'tint']} />
+      <SvgText
         x={x}
         y={y + r * 0.36}
         fontSize={r}
@@ -44,17 +42,13 @@ function Ball({ x, y, n, tone, r = 13 }: BallProps): ReactNode {
         fill={tone ? palette.onFill : palette.ink}
       >
         {n}
-      </Text>
+      </SvgText>
     </>
   );
 }
 
-function dots(keep: (index: number) => boolean): string {
-  return countFrom(0, 27)
-    .filter(keep)
-    .map((index) => circlePath(9 + (index % 7) * 17, 14 + Math.floor(index / 7) * 17, 7.4))
-    .join('');
-}
+/** A strip of the chart, for the dividing cell to stand out from. */
+const CHART_STRIP = countFrom(0, 6).map((column) => circlePath(9 + column * 17, 11, 7.4));
 
 const STROKE = {
   fill: 'none',
@@ -66,7 +60,7 @@ const STROKE = {
 function sorting(tone: 'prime' | 'composite', [first, second, next]: number[]): ReactNode {
   return (
     <>
-      <Circle {...STROKE} cx={80} cy={40} r={37} fill={palette.wash} stroke={palette[tone]} />
+      <Path {...STROKE} d={circlePath(80, 40, 37)} fill={palette.wash} stroke={palette[tone]} />
       <Ball x={86} y={25} n={first} tone={tone} />
       <Ball x={79} y={55} n={second} tone={tone} />
       <Path {...STROKE} d="M22 42Q32 24 56 32m-5 -7l5 7l-8 3" />
@@ -78,8 +72,13 @@ function sorting(tone: 'prime' | 'composite', [first, second, next]: number[]): 
 const ART: Record<ArtName, () => ReactNode> = {
   chart: () => (
     <>
-      <Path d={dots((index) => index % 3 !== 2)} fill={palette.tint} />
-      <Path d={dots((index) => index % 3 === 2)} fill={palette.accent} />
+      <Path d={CHART_STRIP.join('')} fill={palette.tint} />
+      <Path
+        d={CHART_STRIP[3] + waistPath({ x: 60, y: 53, reach: 25 }, 23)}
+        fill={palette.composite}
+      />
+      <Ball x={35} y={53} n={8} tone="composite" r={23} />
+      <Ball x={85} y={53} n={9} tone="composite" r={23} />
     </>
   ),
   pickPrimes: () => sorting('prime', [7, 13, 5]),
@@ -121,7 +120,7 @@ export function TileArt({ name, height }: { name: ArtName; height: number }): Re
   return (
     <Svg
       aria-hidden
-      width={(height * WIDTH) / HEIGHT}
+      width={Math.ceil((height * WIDTH) / HEIGHT)}
       height={height}
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
     >

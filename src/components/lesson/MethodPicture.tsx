@@ -1,45 +1,41 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
-import type { NumberPair } from '@/services/activities/suggestPair';
+import { DivisionLadder, leastLadderHeight } from '@/components/shared/ladder/DivisionLadder';
+import { Slot } from '@/components/shared/layout/Slot';
 import { ladderOf } from '@/services/numbers/ladder';
-import type { Method } from '@/services/teaching/lessonSteps';
+import type { NumberPair } from '@/services/numbers/numberPair';
+import type { Method } from '@/services/teaching/lessons';
+import { noteOnRung } from '@/services/teaching/lessonSteps';
 
-import type { Room } from '../geometry';
-import { DivisionLadder } from '../ladder/DivisionLadder';
 import { FactorLists, MultipleRows } from './NumberLists';
 import { PairedTrees } from './PairedTrees';
 
-interface MethodPictureProps extends Room {
-  method: Method;
+interface PictureProps {
   pair: NumberPair;
   step: number;
   stepMs: number;
 }
 
-const LEAST_ROW_HEIGHT = 32;
+const PICTURES: Record<Method, ComponentType<PictureProps>> = {
+  multiples: MultipleRows,
+  factors: FactorLists,
+  primes: PairedTrees,
+  ladder: PairLadder,
+};
 
-export function MethodPicture({ method, ...props }: MethodPictureProps): ReactNode {
-  switch (method) {
-    case 'multiples':
-      return <MultipleRows {...props} />;
-    case 'factors':
-      return <FactorLists {...props} />;
-    case 'primes':
-      return <PairedTrees {...props} />;
-    case 'ladder':
-      return <PairLadder {...props} />;
-  }
+export function MethodPicture({ method, ...props }: PictureProps & { method: Method }): ReactNode {
+  const Picture = PICTURES[method];
+  return <Picture {...props} />;
 }
 
-function PairLadder({ pair, step, width, height }: Omit<MethodPictureProps, 'method'>): ReactNode {
-  const ladder = useMemo(() => ladderOf(pair), [pair]);
-  const rungs = ladder.rungs.length;
+function PairLadder({ pair, step }: PictureProps): ReactNode {
+  const ladder = ladderOf(pair);
+  const notes = ladder.rungs.slice(0, step).map(noteOnRung);
   return (
-    <DivisionLadder
-      ladder={ladder}
-      rungsShown={Math.min(step, rungs)}
-      width={width}
-      height={Math.max(height, (rungs + 1) * LEAST_ROW_HEIGHT)}
-    />
+    <Slot minHeight={leastLadderHeight(ladder.rungs.length + 1)}>
+      {(size) => (
+        <DivisionLadder ladder={ladder} rungsShown={notes.length} notes={notes} {...size} />
+      )}
+    </Slot>
   );
 }

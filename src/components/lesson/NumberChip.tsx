@@ -1,11 +1,10 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { imageProps } from '@/components/shared/accessibility';
+import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import { corner, palette } from '@/theme';
-
-import { AppText } from '../AppText';
-import { spokenAs } from '../Disc';
 
 export type ChipMark = 'plain' | 'shared' | 'answer';
 
@@ -17,13 +16,13 @@ interface NumberChipProps {
 }
 
 /** A number in a list. Shared ones are filled, and the answer is ringed too. */
-export const NumberChip = memo(function NumberChip({ value, mark, answerName }: NumberChipProps) {
+export function NumberChip({ value, mark, answerName }: NumberChipProps): ReactNode {
   const { roomy } = useViewport();
   const words = { plain: '', shared: ', shared', answer: `, ${answerName}` }[mark];
   return (
     <View
       testID={`chip-${mark}`}
-      {...spokenAs(`${value}${words}`)}
+      {...imageProps(`${value}${words}`)}
       style={[styles.ring, mark === 'answer' && styles.ringed]}
     >
       <AppText
@@ -37,7 +36,7 @@ export const NumberChip = memo(function NumberChip({ value, mark, answerName }: 
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderRadius: corner.xl, borderColor: 'transparent' },

@@ -1,15 +1,15 @@
-import { memo, type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { NumberPair } from '@/services/activities/suggestPair';
+import { AppText } from '@/components/shared/text/AppText';
 import { gcf } from '@/services/numbers/ladder';
-import { listMultiples } from '@/services/numbers/multiples';
+import { listMultiples, rowBehind } from '@/services/numbers/multiples';
+import type { NumberPair } from '@/services/numbers/numberPair';
 import { factorsOf } from '@/services/numbers/primes';
 import { countFrom } from '@/services/numbers/range';
 import { sharedFactors } from '@/services/teaching/lessonSteps';
 import { palette, space } from '@/theme';
 
-import { AppText } from '../AppText';
 import { NumberChip } from './NumberChip';
 
 function TitledList({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
@@ -23,40 +23,16 @@ function TitledList({ title, children }: PropsWithChildren<{ title: string }>): 
   );
 }
 
-interface StretchProps {
+interface GrowingRowProps {
   base: number;
-  /** How many times the base its first and last multiples are. */
-  first: number;
-  last: number;
-  /** Rings the last of them as the LCM. */
-  met: boolean;
-}
-
-/** A row is drawn in stretches of this many, so that adding to a long one is no slower. */
-const STRETCH = 10;
-
-const Stretch = memo(function Stretch({ base, first, last, met }: StretchProps) {
-  return (
-    <View style={styles.stretch}>
-      {countFrom(first, last).map((times) => (
-        <NumberChip
-          key={times}
-          value={base * times}
-          mark={met && times === last ? 'answer' : 'plain'}
-          answerName="the LCM"
-        />
-      ))}
-    </View>
-  );
-});
-
-interface GrowingRowProps extends Pick<StretchProps, 'base' | 'met'> {
   count: number;
+  /** Rings the last multiple as the LCM. */
+  met: boolean;
   testID: string;
 }
 
 /** Keeps its newest entries in view as it grows. */
-const GrowingRow = memo(function GrowingRow({ base, count, met, testID }: GrowingRowProps) {
+function GrowingRow({ base, count, met, testID }: GrowingRowProps): ReactNode {
   const row = useRef<ScrollView>(null);
   return (
     <TitledList title={`Multiples of ${base}`}>
@@ -67,26 +43,22 @@ const GrowingRow = memo(function GrowingRow({ base, count, met, testID }: Growin
         testID={testID}
         onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
       >
-        {countFrom(0, Math.ceil(count / STRETCH) - 1).map((index) => {
-          const last = Math.min(count, (index + 1) * STRETCH);
-          return (
-            <Stretch
-              key={index}
-              base={base}
-              first={index * STRETCH + 1}
-              last={last}
-              met={met && last === count}
-            />
-          );
-        })}
+        {countFrom(1, count).map((times) => (
+          <NumberChip
+            key={times}
+            value={base * times}
+            mark={met && times === count ? 'answer' : 'plain'}
+            answerName="the LCM"
+          />
+        ))}
       </ScrollView>
     </TitledList>
   );
-});
+}
 
 export function MultipleRows({ pair, step }: { pair: NumberPair; step: number }): ReactNode {
   const rows = listMultiples(...pair, step);
-  const met = rows[0].at(-1) === rows[1].at(-1);
+  const met = rowBehind(rows) === null;
   return (
     <View style={styles.lists}>
       {rows.map((row, place) => (
@@ -126,8 +98,8 @@ export function FactorLists({ pair }: { pair: NumberPair }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lists: { alignSelf: 'stretch', gap: space.md, padding: space.sm },
+  lists: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.xs, padding: space.xs },
   title: { paddingLeft: space.xs, paddingBottom: space.xs },
-  stretch: { flexDirection: 'row' },
+
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });

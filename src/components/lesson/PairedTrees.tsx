@@ -1,88 +1,102 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { imageProps } from '@/components/shared/accessibility';
+import { Slot } from '@/components/shared/layout/Slot';
+import { Disc } from '@/components/shared/shapes/Disc';
+import type { Size } from '@/components/shared/shapes/geometry';
+import { AppText, FIXED_SIZE, PictureText } from '@/components/shared/text/AppText';
+import { FactorTree, LARGEST_RADIUS } from '@/components/shared/tree/FactorTree';
+import {
+  GLOW_RADIUS,
+  layOutPlannedTree,
+  leastTreeHeight,
+} from '@/components/shared/tree/treeLayout';
 import { useViewport } from '@/hooks/useViewport';
-import type { NumberPair } from '@/services/activities/suggestPair';
 import { factorTree } from '@/services/numbers/factorTree';
-import { countFrom } from '@/services/numbers/range';
+import type { NumberPair } from '@/services/numbers/numberPair';
+import { isPrime, primeFactors } from '@/services/numbers/primes';
 import { matchPrimes } from '@/services/numbers/sharedPrimes';
 import { growingSteps } from '@/services/teaching/lessonSteps';
-import { palette, space } from '@/theme';
+import { corner, palette, textSize } from '@/theme';
 
-import { Figure } from '../AppText';
-import { Disc, spokenAs } from '../Disc';
-import type { Room } from '../geometry';
-import { FactorTree } from '../tree/FactorTree';
-
-interface PairedTreesProps extends Room {
+interface PairedTreesProps {
   pair: NumberPair;
   step: number;
   stepMs: number;
 }
 
-/** The least height, for each level, that keeps a tree's cells readable. */
-const LEVEL_HEIGHT = 38;
-
 /** Both trees and, once they are grown, their primes lined up so that each pair can be looped. */
-export function PairedTrees({ pair, step, stepMs, width, height }: PairedTreesProps): ReactNode {
-  const { zoom, roomy } = useViewport();
-  const radius = (roomy ? 16 : 14) * zoom;
+export function PairedTrees({ pair, step, stepMs }: PairedTreesProps): ReactNode {
+  const { zoom } = useViewport();
   const grown = growingSteps(...pair);
-  const pairingHeight = 4 * radius + 2 * space.sm + space.xs;
-  const treeHeight = Math.max(height - pairingHeight, (grown + 1) * LEVEL_HEIGHT);
+  const tree = (n: number, size: Size): ReactNode => {
+    const layout = layOutPlannedTree(n, size, LARGEST_RADIUS * zoom, grown);
+    return (
+      <>
+        <FactorTree tree={factorTree(n, step)} layout={layout} stepMs={stepMs} {...size} />
+        {isPrime(n) && (
+          <AppText
+            {...FIXED_SIZE}
+            color={palette.prime}
+            style={[styles.note, { top: size.height / 2 + GLOW_RADIUS * layout.radius }]}
+          >
+            {n} is prime
+          </AppText>
+        )}
+      </>
+    );
+  };
   return (
     <>
-      <View style={[styles.row, styles.trees]}>
+      <View style={styles.trees}>
         {pair.map((n, place) => (
-          <FactorTree
-            key={place}
-            tree={factorTree(n, step)}
-            stepMs={stepMs}
-            sizedFor={grown}
-            width={(width - space.md) / 2}
-            height={treeHeight}
-          />
+          <Slot key={place} minHeight={leastTreeHeight(Math.max(2, grown))}>
+            {(size) => tree(n, size)}
+          </Slot>
         ))}
       </View>
-      <View style={{ height: pairingHeight }}>
-        {step >= grown && <Pairing pair={pair} pairsMade={step - grown} radius={radius} />}
-      </View>
+      <Pairing pair={pair} pairsMade={step - grown} />
     </>
   );
 }
 
-interface PairingProps {
-  pair: NumberPair;
-  pairsMade: number;
-  radius: number;
-}
-
-function Pairing({ pair, pairsMade, radius }: PairingProps): ReactNode {
+/** Only partners stand in one column. It keeps its room while the trees grow. */
+function Pairing({ pair, pairsMade }: { pair: NumberPair; pairsMade: number }): ReactNode {
+  const { zoom, roomy } = useViewport();
   const { left, shared, right } = matchPrimes(...pair);
-  const rows = [left, right].map((own) => [...shared, ...own]);
-  const columns = countFrom(0, Math.max(...rows.map((row) => row.length)) - 1);
-  const spoken = rows.map((row, place) => `The primes of ${pair[place]}: ${row.join(', ')}.`);
-  const slot = [styles.slot, { height: 2 * radius }];
+  const columns = [
+    ...shared.map((prime) => [prime, prime]),
+    ...left.map((prime) => [prime, null]),
+    ...right.map((prime) => [null, prime]),
+  ];
+  const radius = (columns.length > 7 ? 11 : roomy ? 16 : 13) * zoom;
+  const spoken = pair.map((n) => `The primes of ${n}: ${primeFactors(n).join(', ')}.`);
+  const cell = [styles.cell, { height: 2 * radius }];
+  const shown = pairsMade >= 0;
   return (
-    <View {...spokenAs(spoken.join(' '))} style={[styles.row, styles.pairing]}>
-      <View style={styles.column}>
+    <View
+      {...(shown ? imageProps(spoken.join(' ')) : { 'aria-hidden': true })}
+      style={[styles.pairing, !shown && styles.awaited]}
+    >
+      <View style={[styles.column, styles.loop]}>
         {pair.map((n, place) => (
-          <View key={place} style={slot}>
-            <Figure style={[styles.name, { fontSize: radius }]}>{n}:</Figure>
+          <View key={place} style={cell}>
+            <PictureText style={{ fontSize: Math.max(textSize.sm, radius) }}>{n}:</PictureText>
           </View>
         ))}
       </View>
-      {columns.map((column) => {
+      {columns.map((primes, column) => {
         const looped = column < Math.min(pairsMade, shared.length);
         return (
           <View
             key={column}
             testID={looped ? 'prime-pair' : undefined}
-            style={[styles.column, looped && styles.looped]}
+            style={[styles.column, column < shared.length && styles.loop, looped && styles.looped]}
           >
-            {rows.map((row, place) => (
-              <View key={place} style={slot}>
-                {column < row.length && <Disc value={row[column]} radius={radius} look="prime" />}
+            {primes.map((prime, place) => (
+              <View key={place} style={cell}>
+                {prime && <Disc value={prime} radius={radius} look="prime" />}
               </View>
             ))}
           </View>
@@ -93,11 +107,12 @@ function Pairing({ pair, pairsMade, radius }: PairingProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  trees: { gap: space.md },
-  pairing: { gap: space.xs, paddingTop: space.xs },
-  column: { gap: 2, padding: 2, borderWidth: 2, borderRadius: 999, borderColor: 'transparent' },
+  trees: { flexGrow: 1, flexDirection: 'row' },
+  note: { position: 'absolute' },
+  pairing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  awaited: { opacity: 0 },
+  column: { gap: 2 },
+  loop: { padding: 1, borderWidth: 2, borderRadius: corner.round, borderColor: 'transparent' },
   looped: { borderColor: palette.accent, backgroundColor: palette.tint },
-  slot: { alignItems: 'flex-end', justifyContent: 'center' },
-  name: { color: palette.ink },
+  cell: { alignItems: 'flex-end', justifyContent: 'center' },
 });

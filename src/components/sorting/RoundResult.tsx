@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/shared/accessibility';
+import { Button } from '@/components/shared/controls/Buttons';
+import { Card } from '@/components/shared/layout/Card';
+import { Stars } from '@/components/shared/shapes/Stars';
+import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import { writeDuration } from '@/services/numbers/notation';
 import type { Attempt } from '@/services/records/attempts';
 import { space } from '@/theme';
-
-import { AppText } from '../AppText';
-import { Button } from '../Buttons';
-import { Card } from '../Card';
-import { useSpokenOnIos } from '../Message';
-import { Stars } from '../Stars';
 
 const PRAISE: Record<number, string> = {
   3: 'Careful thinking!',
@@ -26,23 +25,31 @@ interface RoundResultProps {
 
 export function RoundResult({ attempt, onPlayAgain, onHome }: RoundResultProps): ReactNode {
   const { roomy } = useViewport();
-  useSpokenOnIos(PRAISE[attempt.stars]);
+  const live = useAnnouncement(PRAISE[attempt.stars]);
   return (
     <View style={styles.result}>
-      <AppText role="alert" bold centered size={roomy ? 'xxl' : 'xl'}>
+      <AppText role="alert" {...live} bold centered mostGrowth={1} size={roomy ? 'xxl' : 'xl'}>
         {PRAISE[attempt.stars]}
       </AppText>
       <Card style={[styles.row, styles.figures]}>
         <Stars testID="stars" count={attempt.stars} size={36} />
-        <AppText testID="time" size="md" bold>
+        <AppText testID="time" size="md" bold mostGrowth={1}>
           Time: {writeDuration(attempt.durationSec)}
         </AppText>
       </Card>
       <View style={styles.row}>
-        <Button testID="go-home" label="Home" look="quiet" onPress={onHome} style={styles.button} />
+        <Button
+          testID="go-home"
+          label="Home"
+          look="quiet"
+          compact
+          onPress={onHome}
+          style={styles.button}
+        />
         <Button
           testID="play-again"
           label="Play again"
+          compact
           onPress={onPlayAgain}
           style={styles.button}
         />
@@ -52,8 +59,8 @@ export function RoundResult({ attempt, onPlayAgain, onHome }: RoundResultProps):
 }
 
 const styles = StyleSheet.create({
-  result: { gap: space.sm },
+  result: { flex: 1, justifyContent: 'center', gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figures: { alignItems: 'center', justifyContent: 'space-around' },
+  figures: { alignItems: 'center', justifyContent: 'space-around', padding: space.sm },
   button: { flexGrow: 1 },
 });

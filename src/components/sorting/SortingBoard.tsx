@@ -1,19 +1,20 @@
-import { type ReactNode, useMemo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useDragBoard } from '@/components/shared/drag/useDragBoard';
+import { ZoneLight } from '@/components/shared/drag/ZoneLight';
+import { ZoneTarget } from '@/components/shared/drag/ZoneTarget';
+import { centeredAt, circlePath, type Size } from '@/components/shared/shapes/geometry';
+import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import type { RoundState, SortKind } from '@/services/activities/sortingRound';
-import { palette } from '@/theme';
+import { corner, palette } from '@/theme';
 
-import { AppText, PICTURE_TEXT } from '../AppText';
-import { useDragBoard } from '../drag/useDragBoard';
-import { ZoneLight } from '../drag/ZoneLight';
-import { centeredAt, circlePath, type Room } from '../geometry';
 import { layOutSorting } from './sortingLayout';
 import { HoldableLooseTile, LooseTile, PlacedTile, type TileHolding } from './Tiles';
 
 const IN_CIRCLE = 1;
 
-interface SortingBoardProps extends Room, TileHolding {
+interface SortingBoardProps extends Size, TileHolding {
   kind: SortKind;
   round: RoundState;
   onDrop: (value: number) => void;
@@ -24,36 +25,37 @@ interface SortingBoardProps extends Room, TileHolding {
 export function SortingBoard(props: SortingBoardProps): ReactNode {
   const { kind, round, width, height, onDrop, result, ...holding } = props;
   const targets = round.tiles.filter(({ target }) => target);
-  const seats = targets.length;
-  const layout = useMemo(() => layOutSorting({ width, height }, seats), [width, height, seats]);
-  const { board, pickedUp, tapZone } = useDragBoard(layout.circles, onDrop);
-  const [circle] = layout.circles;
-  const tapCircle = (): void => tapZone(IN_CIRCLE);
+  const layout = layOutSorting({ width, height }, targets.length);
+  const { circles, tray } = layout;
+  const { board, pickedUp, tapZone } = useDragBoard(circles, onDrop);
+  const [circle] = circles;
+  const diameter = 2 * circle.radius;
 
   return (
-    <View style={[styles.board, { minHeight: layout.height }]}>
-      <Pressable
-        role="button"
-        testID="drop-circle"
-        aria-label={pickedUp ? `Put ${pickedUp} in the circle` : `Circle of ${kind}s`}
-        onPress={tapCircle}
-        style={[
-          styles.circle,
-          centeredAt(circle, 2 * circle.radius),
-          { borderColor: palette[kind] },
-        ]}
+    <View style={{ width, height }}>
+      <View
+        aria-hidden
+        style={[styles.circle, centeredAt(circle, diameter), { borderColor: palette[kind] }]}
       >
-        <AppText bold color={palette[kind]} {...PICTURE_TEXT}>
+        <AppText bold color={palette[kind]} {...FIXED_SIZE}>
           {pickedUp ? 'Tap here' : `${kind}s`}
         </AppText>
-      </Pressable>
+      </View>
+      <ZoneTarget
+        testID="drop-circle"
+        label={pickedUp ? `Put ${pickedUp} in the circle` : `Circle of ${kind}s`}
+        circles={circles}
+        center={circle}
+        size={{ width: diameter, height: diameter }}
+        onTap={tapZone}
+      />
       <ZoneLight
         board={board}
         zone={IN_CIRCLE}
         outline={circlePath(circle.x, circle.y, circle.radius - 1)}
         inviting={pickedUp !== null}
-        width={width}
-        height={layout.trayTop}
+        width={circle.x + circle.radius + 2}
+        height={circle.y + circle.radius + 2}
       />
       {targets.map(
         ({ value, placed }, seat) =>
@@ -63,7 +65,7 @@ export function SortingBoard(props: SortingBoardProps): ReactNode {
               value={value}
               seat={layout.seats[seat]}
               size={layout.seatSize}
-              onTap={tapCircle}
+              onTap={() => tapZone(IN_CIRCLE)}
               {...holding}
             />
           )
@@ -85,18 +87,17 @@ export function SortingBoard(props: SortingBoardProps): ReactNode {
             <LooseTile key={value} {...tile} />
           );
         })}
-      {result && <View style={{ marginTop: layout.trayTop }}>{result}</View>}
+      {result && <View style={centeredAt(tray, tray.width, tray.height)}>{result}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { zIndex: 1, userSelect: 'none' },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,
-    borderRadius: 999,
+    borderRadius: corner.round,
     backgroundColor: palette.surface,
   },
 });

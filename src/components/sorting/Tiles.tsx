@@ -1,17 +1,16 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Draggable, type DraggableProps } from '@/components/shared/drag/Draggable';
+import { Holdable } from '@/components/shared/hold/Holdable';
+import { HoldFeedback } from '@/components/shared/hold/HoldFeedback';
+import { Appear } from '@/components/shared/shapes/Appear';
+import { Disc } from '@/components/shared/shapes/Disc';
+import type { Point } from '@/components/shared/shapes/geometry';
+import { PictureText } from '@/components/shared/text/AppText';
 import { type Hold, useHold } from '@/hooks/useHold';
 import { isPrime, kindOf } from '@/services/numbers/primes';
 import { corner, palette, space } from '@/theme';
-
-import { Appear } from '../Appear';
-import { Figure } from '../AppText';
-import { Disc } from '../Disc';
-import { Draggable, type DraggableProps } from '../drag/Draggable';
-import { centeredAt, type Point } from '../geometry';
-import { Holdable } from '../hold/Holdable';
-import { HoldFeedback } from '../hold/HoldFeedback';
 
 export interface TileHolding {
   holdMs: number;
@@ -21,14 +20,11 @@ export interface TileHolding {
 type LooseTileProps = Pick<DraggableProps, 'board' | 'piece' | 'home' | 'size' | 'pickedUp'>;
 
 /** Neutral until it is placed, so that its colour gives nothing away. */
-export const LooseTile = memo(function LooseTile({
-  hold,
-  ...tile
-}: LooseTileProps & { hold?: Hold }) {
+export function LooseTile({ hold, ...tile }: LooseTileProps & { hold?: Hold }): ReactNode {
   const side = tile.size - space.sm;
   const face = (
     <View style={[styles.face, { width: side, height: side }]}>
-      <Figure style={[styles.number, { fontSize: Math.round(side * 0.42) }]}>{tile.piece}</Figure>
+      <PictureText style={{ fontSize: Math.round(side * 0.42) }}>{tile.piece}</PictureText>
     </View>
   );
   return (
@@ -42,20 +38,20 @@ export const LooseTile = memo(function LooseTile({
       )}
     </Draggable>
   );
-});
+}
 
-export const HoldableLooseTile = memo(function HoldableLooseTile({
+export function HoldableLooseTile({
   holdMs,
   onHold,
   ...tile
-}: LooseTileProps & TileHolding) {
+}: LooseTileProps & TileHolding): ReactNode {
   const hold = useHold({
     holdMs,
     refuses: isPrime(tile.piece),
     onHold: () => onHold(tile.piece, false),
   });
   return <LooseTile {...tile} hold={hold} />;
-});
+}
 
 interface PlacedTileProps extends TileHolding {
   value: number;
@@ -81,7 +77,7 @@ export function PlacedTile({
       refuses={isPrime(value)}
       onHold={() => onHold(value, true)}
       onTap={onTap}
-      style={centeredAt(seat, size)}
+      center={seat}
     >
       <Appear animate>
         <Disc value={value} radius={size / 2} look={isPrime(value) ? 'prime' : 'composite'} />
@@ -99,5 +95,4 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.surface,
   },
-  number: { color: palette.ink },
 });

@@ -1,5 +1,5 @@
-import { nextToSplit, splitOf } from '../numbers/factorTree';
-import { writeCount } from '../numbers/notation';
+import { type FactorNode, nextToSplit, splitBy } from '../numbers/factorTree';
+import { withArticle, writeCount } from '../numbers/notation';
 import { isPrime } from '../numbers/primes';
 import { type Region, REGIONS } from '../numbers/sharedPrimes';
 import { gcfFromPrimes, writeAnswer } from '../teaching/answers';
@@ -9,11 +9,12 @@ import {
   canAdvance,
   type GuidedState,
   judgeLeaf,
+  OWN_SIDE,
   placedPrimes,
-  type Placement,
   treeInHand,
 } from './guided';
 import type { RoundState, SortKind } from './sortingRound';
+import type { Verdict } from './verdict';
 
 const writeHoldTime = (holdMs: number): string => writeCount(holdMs / 1000, 'second');
 
@@ -28,9 +29,9 @@ export function roundPrompt(kind: SortKind, holdMs: number): string {
     : `Drag every composite into the circle. Hold one there for ${writeHoldTime(holdMs)} to split it.`;
 }
 
-export function explainTileDrop(value: number, kind: SortKind, holdMs: number): string {
-  if (isPrime(value) !== (kind === 'prime')) return explainKind(value);
-  return kind === 'prime'
+export function explainTileDrop(value: number, verdict: Verdict, holdMs: number): string {
+  if (verdict === 'wrong') return explainKind(value);
+  return isPrime(value)
     ? `Yes! ${explainKind(value)}`
     : `Yes! ${value} is composite. Hold it for ${writeHoldTime(holdMs)} to see its primes.`;
 }
@@ -39,48 +40,57 @@ export const placeBeforeHolding = (value: number): string =>
   `Put ${value} in the circle first, then hold it.`;
 
 export function guidedInstruction(state: GuidedState, holdMs: number): string {
-  if (state.step === 4) return 'Multiply to find the GCF and the LCM.';
   if (canAdvance(state)) {
-    return `${state.step === 3 ? 'Every prime is in place' : 'Only primes are left'}. Press Next.`;
+    return `${state.step === 3 ? 'Every prime is in place' : 'Only primes are left'}. Tap Next.`;
   }
   if (state.step === 3) return 'Drag each prime to where it belongs.';
-  return `Hold ${nextToSplit(treeInHand(state))} for ${writeHoldTime(holdMs)} to split it.`;
+  return `Hold ${nextToSplit(treeInHand(state))?.value} for ${writeHoldTime(holdMs)} to split it.`;
 }
 
-export function explainCellHold(state: GuidedState, value: number): string {
-  if (isPrime(value)) return alreadyPrime(value);
-  return nextToSplit(treeInHand(state)) === value
-    ? explainSplit(splitOf(value))
-    : `${value} has split already.`;
+export function explainCellHold({ value, children, expanded }: FactorNode): string {
+  if (!children) return alreadyPrime(value);
+  return expanded ? `${value} has split already.` : explainSplit(splitBy(value, children[0].value));
 }
 
-export function explainLeafDrop(state: GuidedState, leaf: Placement, region: Region): string {
-  const { prime, source } = leaf;
+export function regionNames({ a, b }: GuidedState): Record<Region, string> {
+  return { left: `Only ${a}`, shared: 'Shared', right: `Only ${b}` };
+}
+
+export function explainLeafDrop(state: GuidedState, index: number, region: Region): string {
+  const { prime, source } = state.placements[index];
   const [own, other] = source === 'a' ? [state.a, state.b] : [state.b, state.a];
-  const noPartner = `${other} has no ${other % prime === 0 ? 'spare ' : ''}${prime} to pair it with`;
-  switch (judgeLeaf(state, leaf, region)) {
-    case 'fits':
-      return region === 'shared'
-        ? `Yes! Both have a ${prime}. The pair counts once, so its twin goes too.`
-        : `Yes! ${noPartner}.`;
-    case 'otherSide':
-      return own === other
-        ? `Both numbers are ${own}, so every prime is shared.`
-        : `This ${prime} came from ${own}, so it cannot go on the side of ${other}.`;
-    case 'needsSharing':
-      return `${other} has a ${prime} to pair it with, so it goes in Shared.`;
-    case 'noPartner':
-      return `${noPartner}, so it belongs only to ${own}.`;
+  const names = regionNames(state);
+  const right = judgeLeaf(state, index, region) === 'right';
+  const otherLacksIt = other % prime !== 0;
+  const goesAlone = `so this ${prime} goes in “${names[OWN_SIDE[source]]}”.`;
+
+  if (region === 'shared') {
+    if (right)
+      return `Yes! Both numbers have ${withArticle(prime)}. That pair counts once, so we keep one ${prime}.`;
+    return otherLacksIt
+      ? `${other} has no ${prime}, ${goesAlone}`
+      : `Every ${prime} of ${other} is in a pair already, ${goesAlone}`;
   }
+  if (right) {
+    return otherLacksIt
+      ? `Yes! ${other} has no ${prime}, ${goesAlone}`
+      : `Yes! ${own} has more ${prime}s than ${other} has, ${goesAlone}`;
+  }
+  if (own === other) return `Both numbers are ${own}, so every prime goes in “Shared”.`;
+  return region === OWN_SIDE[source]
+    ? `${other} has ${withArticle(prime)} to pair it with, so it goes in “Shared”.`
+    : `This ${prime} came from ${own}, so it cannot go in “${names[region]}”.`;
 }
 
 export function guidedRules(state: GuidedState): Record<Goal, string> {
+  const rules = [
+    '“Shared” is empty.',
+    'take the prime in “Shared”.',
+    'multiply the primes in “Shared”.',
+  ];
   return {
-    gcf:
-      placedPrimes(state).shared.length > 0
-        ? 'Multiply the shared primes:'
-        : 'The middle is empty.',
-    lcm: 'Multiply the primes in all three parts:',
+    gcf: `Greatest common factor: ${rules[Math.min(placedPrimes(state).shared.length, 2)]}`,
+    lcm: 'Least common multiple: multiply all the primes in the circles.',
   };
 }
 

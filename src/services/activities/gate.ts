@@ -1,5 +1,6 @@
-import { oneOf, type Random } from '../numbers/chance';
-import { countFrom, readDigits } from '../numbers/range';
+import { readDigits } from '../numbers/parse';
+import { type Random, sample } from '../numbers/random';
+import { countFrom } from '../numbers/range';
 
 export interface GateQuestion {
   words: string;
@@ -16,9 +17,9 @@ const inWords = (n: number): string => (n < 20 ? TEENS[n - 12] : `twenty-${UNITS
 
 /** A new question, whose answer is not that of the `previous` one. */
 export function askGateQuestion(random: Random, previous?: GateQuestion): GateQuestion {
-  const a = oneOf(GATE_NUMBERS, random);
+  const a = sample(GATE_NUMBERS, random);
   const partners = GATE_NUMBERS.filter((n) => a * n !== previous?.answer);
-  const b = oneOf(partners, random);
+  const b = sample(partners, random);
   return { words: `What is ${inWords(a)} times ${inWords(b)}?`, answer: a * b };
 }
 

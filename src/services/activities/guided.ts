@@ -1,6 +1,7 @@
-import { type FactorNode, factorTree, nextToSplit, openSplits } from '../numbers/factorTree';
-import { isComposite, primeFactors } from '../numbers/primes';
+import { type FactorNode, factorTree, nextToSplit, splitsOf } from '../numbers/factorTree';
+import { allComposite, primeFactors } from '../numbers/primes';
 import { matchPrimes, type PrimesByRegion, type Region } from '../numbers/sharedPrimes';
+import type { Verdict } from './verdict';
 
 export type Source = 'a' | 'b';
 
@@ -20,12 +21,10 @@ export interface GuidedState {
   mistakes: number;
 }
 
-export type LeafVerdict = 'fits' | 'otherSide' | 'needsSharing' | 'noPartner';
-
-const OWN_SIDE = { a: 'left', b: 'right' } as const satisfies Record<Source, Region>;
+export const OWN_SIDE = { a: 'left', b: 'right' } as const satisfies Record<Source, Region>;
 
 export function beginGuided(a: number, b: number): GuidedState {
-  if (!isComposite(a) || !isComposite(b)) {
+  if (!allComposite([a, b])) {
     throw new RangeError(`The guided exercise needs two composites, but got ${a} and ${b}.`);
   }
   const leaves = (n: number, source: Source): Placement[] =>
@@ -45,15 +44,15 @@ export function beginGuided(a: number, b: number): GuidedState {
 export const treeInHand = (state: GuidedState): FactorNode =>
   state.step === 1 ? state.treeA : state.treeB;
 
-export function splitCell(state: GuidedState, value: number): GuidedState {
+export function splitHeldCell(state: GuidedState, id: number): GuidedState {
   const tree = treeInHand(state);
-  if (nextToSplit(tree) !== value) return state;
-  const grown = factorTree(tree.value, openSplits(tree).length + 1);
+  if (nextToSplit(tree)?.id !== id) return state;
+  const grown = factorTree(tree.value, splitsOf(tree).length + 1);
   return state.step === 1 ? { ...state, treeA: grown } : { ...state, treeB: grown };
 }
 
 export function canAdvance(state: GuidedState): boolean {
-  if (state.step <= 2) return nextToSplit(treeInHand(state)) === null;
+  if (state.step <= 2) return !nextToSplit(treeInHand(state));
   return state.step === 3 && state.placements.every(({ region }) => region !== null);
 }
 
@@ -74,24 +73,30 @@ export function placedPrimes({ placements }: GuidedState): PrimesByRegion {
   };
 }
 
-/** Copies of a prime are interchangeable, so a drop is judged by what its region still needs. */
-export function judgeLeaf(state: GuidedState, leaf: Placement, region: Region): LeafVerdict {
-  if (region !== 'shared' && region !== OWN_SIDE[leaf.source]) return 'otherSide';
+/**
+ * Copies of a prime are interchangeable, so a drop is judged by what its region still needs. Null
+ * when the drop no longer counts, as when the leaf's partner got there first.
+ */
+export function judgeLeaf(state: GuidedState, index: number, region: Region): Verdict | null {
+  const leaf = state.placements[index];
+  if (state.step !== 3 || leaf?.region !== null) return null;
+  if (region !== 'shared' && region !== OWN_SIDE[leaf.source]) return 'wrong';
   const copiesIn = (primes: PrimesByRegion): number =>
     primes[region].filter((prime) => prime === leaf.prime).length;
-  if (copiesIn(placedPrimes(state)) < copiesIn(matchPrimes(state.a, state.b))) return 'fits';
-  return region === 'shared' ? 'noPartner' : 'needsSharing';
+  return copiesIn(placedPrimes(state)) < copiesIn(matchPrimes(state.a, state.b))
+    ? 'right'
+    : 'wrong';
 }
 
-/** Gives back the same state when the drop no longer counts, as when its twin got there first. */
 export function dropLeaf(state: GuidedState, index: number, region: Region): GuidedState {
+  const verdict = judgeLeaf(state, index, region);
+  if (!verdict) return state;
+  if (verdict === 'wrong') return { ...state, mistakes: state.mistakes + 1 };
   const leaf = state.placements[index];
-  if (state.step !== 3 || leaf?.region !== null) return state;
-  if (judgeLeaf(state, leaf, region) !== 'fits') return { ...state, mistakes: state.mistakes + 1 };
-  const twin = state.placements.find(
+  const partner = state.placements.find(
     (other) => other.region === null && other.prime === leaf.prime && other.source !== leaf.source
   );
-  const moved = region === 'shared' ? [leaf, twin] : [leaf];
+  const moved = region === 'shared' ? [leaf, partner] : [leaf];
   return {
     ...state,
     placements: state.placements.map((other) =>

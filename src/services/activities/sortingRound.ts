@@ -1,5 +1,6 @@
-import { oneOf, type Random, someOf } from '../numbers/chance';
 import { COMPOSITES, kindOf, PRIMES } from '../numbers/primes';
+import { type Random, sample, sampleSize } from '../numbers/random';
+import type { Verdict } from './verdict';
 
 export type SortKind = 'prime' | 'composite';
 
@@ -23,16 +24,16 @@ const PRIME_LOOKALIKES = COMPOSITES.filter((n) => n % 2 !== 0 && n % 5 !== 0);
 const LOOKALIKE_COUNT = 2;
 
 export function dealRound(kind: SortKind, random: Random): RoundState {
-  const targets = oneOf(TARGET_COUNTS, random);
+  const targets = sample(TARGET_COUNTS, random);
   const primeCount = kind === 'prime' ? targets : TILE_COUNT - targets;
-  const lookalikes = someOf(PRIME_LOOKALIKES, LOOKALIKE_COUNT, random);
+  const lookalikes = sampleSize(PRIME_LOOKALIKES, LOOKALIKE_COUNT, random);
   const otherComposites = COMPOSITES.filter((n) => !lookalikes.includes(n));
   const values = [
-    ...someOf(PRIMES, primeCount, random),
+    ...sampleSize(PRIMES, primeCount, random),
     ...lookalikes,
-    ...someOf(otherComposites, TILE_COUNT - primeCount - LOOKALIKE_COUNT, random),
+    ...sampleSize(otherComposites, TILE_COUNT - primeCount - LOOKALIKE_COUNT, random),
   ];
-  const tiles = someOf(values, TILE_COUNT, random).map((value) => ({
+  const tiles = sampleSize(values, TILE_COUNT, random).map((value) => ({
     value,
     target: kindOf(value) === kind,
     placed: false,
@@ -40,12 +41,20 @@ export function dealRound(kind: SortKind, random: Random): RoundState {
   return { tiles, mistakes: 0, status: 'playing' };
 }
 
-/** Gives back the same round when the drop no longer counts: a late or repeated one. */
-export function dropTile(round: RoundState, value: number): RoundState {
+/** Null when the drop no longer counts: a late or repeated one. */
+export function judgeTile(round: RoundState, value: number): Verdict | null {
   const tile = round.tiles.find((candidate) => candidate.value === value);
-  if (round.status !== 'playing' || !tile || tile.placed) return round;
-  if (!tile.target) return { ...round, mistakes: round.mistakes + 1 };
-  const tiles = round.tiles.map((other) => (other === tile ? { ...tile, placed: true } : other));
+  if (round.status !== 'playing' || !tile || tile.placed) return null;
+  return tile.target ? 'right' : 'wrong';
+}
+
+export function dropTile(round: RoundState, value: number): RoundState {
+  const verdict = judgeTile(round, value);
+  if (!verdict) return round;
+  if (verdict === 'wrong') return { ...round, mistakes: round.mistakes + 1 };
+  const tiles = round.tiles.map((tile) =>
+    tile.value === value ? { ...tile, placed: true } : tile
+  );
   const won = tiles.every(({ target, placed }) => placed || !target);
   return { ...round, tiles, status: won ? 'won' : 'playing' };
 }

@@ -1,7 +1,6 @@
-import { oneOf, type Random } from '../numbers/chance';
 import { gcf } from '../numbers/ladder';
-
-export type NumberPair = readonly [number, number];
+import { isSamePair, type NumberPair } from '../numbers/numberPair';
+import { type Random, sample } from '../numbers/random';
 
 /** What the pickers hold at first: short, and with a prime in each part of the diagram. */
 export const FIRST_PAIR: NumberPair = [12, 18];
@@ -21,8 +20,8 @@ export function suggestPair(
   random: Random
 ): NumberPair {
   for (;;) {
-    const a = oneOf(allowed, random);
-    const b = oneOf(allowed, random);
-    if (isGoodPractice(a, b) && !(current.includes(a) && current.includes(b))) return [a, b];
+    const a = sample(allowed, random);
+    const b = sample(allowed, random);
+    if (isGoodPractice(a, b) && !isSamePair([a, b], current)) return [a, b];
   }
 }

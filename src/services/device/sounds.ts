@@ -1,31 +1,34 @@
 import { Audio } from 'expo-av';
 
-export type Cue = 'chime' | 'buzz';
+import type { Verdict } from '../activities/verdict';
 
 export interface Speaker {
-  play: (cue: Cue) => void;
+  /** A chime for right, a soft buzz for wrong. */
+  play: (verdict: Verdict) => void;
   release: () => void;
 }
 
-/** Loads both sounds. A sound that fails to load or to play is just not heard. */
+type Command = 'replayAsync' | 'stopAsync' | 'unloadAsync';
+
+/** A sound that fails to load or to play is just not heard. */
+function loadSound(file: number): (command: Command) => void {
+  const loading = Audio.Sound.createAsync(file, undefined, (status) => {
+    // Android keeps other apps' audio ducked until a sound that has ended is told to stop.
+    if (status.isLoaded && status.didJustFinish) send('stopAsync');
+  }).catch(() => null);
+  function send(command: Command): void {
+    loading.then((loaded) => loaded?.sound[command]()).catch(() => undefined);
+  }
+  return send;
+}
+
 export function openSpeaker(): Speaker {
-  const load = (file: number): Promise<Audio.Sound | null> =>
-    Audio.Sound.createAsync(file).then(
-      ({ sound }) => sound,
-      () => null
-    );
   const sounds = {
-    chime: load(require('../../../assets/sounds/chime.wav')),
-    buzz: load(require('../../../assets/sounds/buzz.wav')),
-  };
-  const send = (cue: Cue, command: 'replayAsync' | 'unloadAsync'): void => {
-    sounds[cue].then((sound) => sound?.[command]()).catch(() => undefined);
+    right: loadSound(require('../../../assets/sounds/chime.wav')),
+    wrong: loadSound(require('../../../assets/sounds/buzz.wav')),
   };
   return {
-    play: (cue) => send(cue, 'replayAsync'),
-    release: () => {
-      send('chime', 'unloadAsync');
-      send('buzz', 'unloadAsync');
-    },
+    play: (verdict) => sounds[verdict]('replayAsync'),
+    release: () => Object.values(sounds).forEach((send) => send('unloadAsync')),
   };
 }

@@ -1,47 +1,76 @@
-import { isComposite, primeFactors, smallestPrimeFactor } from './primes';
+import { isComposite, isPrime, primeFactors, smallestPrimeFactor } from './primes';
 import { assertInRange } from './range';
 
 export interface FactorNode {
+  /** Cells are numbered as they are born: the root is 0, and split k makes 2k − 1 and 2k. */
+  id: number;
   value: number;
   children: [FactorNode, FactorNode] | null;
+  /** Children of a cell that is not expanded are planned, but not yet shown. */
   expanded: boolean;
 }
 
-/** One cell division: value = prime × rest, where prime is the smallest that goes in. */
+export type ParentNode = FactorNode & { children: [FactorNode, FactorNode] };
+
+/** One cell division: value = factor × rest. */
 export interface Split {
   value: number;
-  prime: number;
+  factor: number;
   rest: number;
 }
 
-export function splitOf(value: number): Split {
-  const prime = smallestPrimeFactor(value);
-  return { value, prime, rest: value / prime };
-}
+export const splitBy = (value: number, factor: number): Split => ({
+  value,
+  factor,
+  rest: value / factor,
+});
 
 export const splitCount = (n: number): number => primeFactors(n).length - 1;
 
-/** The whole tree of n, with its first `opened` splits expanded. */
-export function factorTree(n: number, opened = splitCount(n)): FactorNode {
+export const loneCell = (value: number, id = 0): FactorNode => ({
+  id,
+  value,
+  children: null,
+  expanded: false,
+});
+
+/** The tree that takes the smallest prime each time, with its first `opened` splits expanded. */
+export function factorTree(n: number, opened = Infinity, id = 0): FactorNode {
   assertInRange(n, 2);
-  if (!isComposite(n)) return { value: n, children: null, expanded: false };
-  const { prime, rest } = splitOf(n);
+  if (isPrime(n)) return loneCell(n, id);
+  const prime = smallestPrimeFactor(n);
   return {
+    id,
     value: n,
-    children: [factorTree(prime), factorTree(rest, opened - 1)],
+    children: [loneCell(prime, id + 1), factorTree(n / prime, opened - 1, id + 2)],
     expanded: opened > 0,
   };
 }
 
-/** The expanded splits from the root down. Only a right child can split, so they form a chain. */
-export function openSplits({ value, children, expanded }: FactorNode): Split[] {
-  if (!children || !expanded) return [];
-  const [prime, rest] = children;
-  return [{ value, prime: prime.value, rest: rest.value }, ...openSplits(rest)];
+export const hasSplit = (cell: FactorNode): cell is ParentNode => cell.expanded;
+
+/** The cells in view, oldest first. */
+export function cellsOf(tree: FactorNode): FactorNode[] {
+  const below = hasSplit(tree) ? tree.children.flatMap(cellsOf) : [];
+  return [tree, ...below.sort((a, b) => a.id - b.id)];
 }
 
-/** The tree's one composite leaf, or null once only primes are left. */
-export function nextToSplit(tree: FactorNode): number | null {
-  const tip = openSplits(tree).at(-1)?.rest ?? tree.value;
-  return isComposite(tip) ? tip : null;
+/** The cells in view that have not split, from left to right. They multiply to the root. */
+export function leavesOf(tree: FactorNode): FactorNode[] {
+  return hasSplit(tree) ? tree.children.flatMap(leavesOf) : [tree];
+}
+
+/** The cells that have split, in the order that they did. */
+export function parentsOf(tree: FactorNode): ParentNode[] {
+  return cellsOf(tree)
+    .filter(hasSplit)
+    .sort((a, b) => a.children[0].id - b.children[0].id);
+}
+
+export function splitsOf(tree: FactorNode): Split[] {
+  return parentsOf(tree).map(({ value, children }) => splitBy(value, children[0].value));
+}
+
+export function nextToSplit(tree: FactorNode): FactorNode | undefined {
+  return leavesOf(tree).find(({ value }) => isComposite(value));
 }

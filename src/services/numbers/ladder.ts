@@ -1,3 +1,4 @@
+import { type Split, splitBy } from './factorTree';
 import { PRIMES, productOf } from './primes';
 import { assertInRange } from './range';
 
@@ -26,6 +27,10 @@ export function ladderOf(numbers: readonly [number, ...number[]]): Ladder {
 }
 
 export const leftColumn = (ladder: Ladder): number[] => ladder.rungs.map((rung) => rung.divisor);
+
+/** What each rung does to the ladder's first number. */
+export const divisionsOf = (ladder: Ladder): Split[] =>
+  ladder.rungs.map(({ divisor, values }) => splitBy(values[0], divisor));
 
 export const gcf = (a: number, b: number): number => productOf(leftColumn(ladderOf([a, b])));
 

@@ -24,6 +24,11 @@ export const PRIMES: readonly number[] = CHART_NUMBERS.filter(isPrime);
 
 export const COMPOSITES: readonly number[] = CHART_NUMBERS.filter(isComposite);
 
+export const allComposite = (numbers: readonly number[]): boolean => numbers.every(isComposite);
+
+/** If none of these primes goes into n, it is prime: a factor pair has one side up to √n. */
+export const primesToTry = (n: number): number[] => PRIMES.filter((prime) => prime * prime <= n);
+
 /** Smallest first, with repeats. 1 has none. */
 export function primeFactors(n: number): number[] {
   if (kindOf(n) === 'neither') return [];

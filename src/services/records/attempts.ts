@@ -82,11 +82,14 @@ function numbered(own: Attempt[]): Attempt[] {
     .reverse();
 }
 
+/** Brings the attempt with this id up to date, unless it has been cleared. */
+export function withUpdatedAttempt(attempts: Attempt[], attempt: Attempt): Attempt[] {
+  return attempts.map((old) => (old.id === attempt.id ? { ...old, ...attempt } : old));
+}
+
 /** Adds the attempt, or brings the one with its id up to date. */
 export function withAttempt(attempts: Attempt[], attempt: Attempt): Attempt[] {
-  if (attempts.some(({ id }) => id === attempt.id)) {
-    return attempts.map((old) => (old.id === attempt.id ? { ...old, ...attempt } : old));
-  }
+  if (attempts.some(({ id }) => id === attempt.id)) return withUpdatedAttempt(attempts, attempt);
   const serial = summarize(attempts, attempt.activity).count + 1;
   return [
     ...capped([{ ...attempt, serial }, ...ofActivity(attempts, attempt.activity)]),

@@ -1,4 +1,4 @@
-import { FACTORABLE_RULE, readFactorable } from '../numbers/range';
+import { FACTORABLE_RULE, readFactorable } from '../numbers/parse';
 import { isDuplicate, LABEL_LIMIT, labelFits, type PairFields, type SavedPair } from './pairs';
 
 const PAIR_LIMIT = 100;

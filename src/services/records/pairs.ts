@@ -1,12 +1,13 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod/v3';
 
+import { isSamePair } from '../numbers/numberPair';
 import { LARGEST } from '../numbers/range';
 import { type RecordFormat, salvageList, timestampSchema } from './salvage';
 
 export const LABEL_LIMIT = 20;
 
-/** Room for 20 of the longest emoji, but not for one letter under thousands of accents. */
+/** Size for 20 of the longest emoji, but not for one letter under thousands of accents. */
 const LABEL_CODE_UNITS = 400;
 
 /** Counts characters as a reader does: a flag or an accented letter is one. */
@@ -38,10 +39,7 @@ export const pairsFormat: RecordFormat<SavedPair[]> = {
 
 /** Whether a pair other than `ownId` holds the same two numbers, in either order. */
 export function isDuplicate(pairs: SavedPair[], { a, b }: PairFields, ownId?: string): boolean {
-  return pairs.some(
-    (other) =>
-      other.id !== ownId && ((other.a === a && other.b === b) || (other.a === b && other.b === a))
-  );
+  return pairs.some((other) => other.id !== ownId && isSamePair([a, b], [other.a, other.b]));
 }
 
 /** Adds the pair, or replaces the one with its id. A duplicate changes nothing. */

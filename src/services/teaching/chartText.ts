@@ -1,30 +1,12 @@
-import { kindOf } from '../numbers/primes';
+import { writeList } from '../numbers/notation';
+import { factorsOf, isComposite, isPrime, kindOf, primesToTry } from '../numbers/primes';
 import { type ChartView, isInView, multipleBase, numbersInView } from './chartViews';
-import { explainKind, writeFactorization } from './factorText';
-
-export interface Caption {
-  lead: string;
-  text: string;
-}
-
-const THING_TO_NOTICE: Record<ChartView, string> = {
-  primes: 'A prime has exactly two factors, 1 and itself. 2 is the only even prime.',
-  composites: 'Each is made of primes. All evens after 2 are here. Tap one to watch it split!',
-  mult2: 'Count in 2s. They are the even numbers, and they end in 0, 2, 4, 6 or 8.',
-  mult3: 'Count in 3s. Their digits add up to a multiple of 3. For 57, 5 + 7 = 12.',
-  mult5: 'Count in 5s. They end in 5 or 0, so they stand in two columns.',
-  mult7: 'Count in 7s. Look at 49, 77 and 91: they seem prime, but 7 goes in.',
-  mult10: 'Count in 10s. They end in 0, and each is a multiple of both 2 and 5.',
-  mult11: 'Count in 11s. Each has the same digit twice, so they make a diagonal.',
-};
+import { type Caption, describeDots, leftOver } from './dots';
+import { explainKind, pastTheSquare } from './factorText';
 
 export function viewName(view: ChartView): string {
   const base = multipleBase(view);
   return base === null ? view : `multiples of ${base}`;
-}
-
-export function viewCaption(view: ChartView): Caption {
-  return { lead: `${numbersInView(view).length} ${viewName(view)}`, text: THING_TO_NOTICE[view] };
 }
 
 export function circleLabel(n: number, view: ChartView): string {
@@ -34,24 +16,122 @@ export function circleLabel(n: number, view: ChartView): string {
   return `${n}, ${base === null ? kindOf(n) : `multiple of ${base}`}`;
 }
 
-function explainMultiple(n: number, base: number): string {
-  if (n < base) return `${n} is not a multiple of ${base}. The first one is ${base}.`;
-  const times = `${n} = ${base} × ${Math.floor(n / base)}`;
-  return n % base === 0
-    ? `${times}, so it is a multiple of ${base}.`
-    : `${times} + ${n % base}, so it is not a multiple of ${base}.`;
-}
+const PATTERNS: Record<number, string> = {
+  2: 'They are the even numbers.',
+  3: 'Their digits add up to a multiple of 3.',
+  5: 'They end in 5 or 0.',
+  7: 'Count in 7s to find them.',
+  10: 'They end in 0.',
+  11: 'Up to 99, they have the same digit twice.',
+};
 
-export function opensFactorization(n: number, view: ChartView): boolean {
-  return view === 'composites' && isInView(n, view);
-}
-
-/** The answer to a tap. Where the tap opens Factorization, it is read on coming back. */
-export function tapCaption(n: number, view: ChartView): Caption {
-  if (opensFactorization(n, view)) {
-    return { lead: writeFactorization(n), text: 'Tap another composite to watch it split!' };
-  }
+/** Before any tap: what the view's word means, with a small example. */
+export function viewCaption(view: ChartView): Caption {
+  const headline = `${numbersInView(view).length} ${viewName(view)}`;
   const base = multipleBase(view);
-  const text = base === null || n === 1 ? explainKind(n) : explainMultiple(n, base);
-  return { lead: viewCaption(view).lead, text };
+  if (base !== null) {
+    return {
+      headline,
+      subject: 'multiple',
+      text: `Multiples of ${base}, like ${3 * base}, fill rows of ${base} with none left over. ${PATTERNS[base]} Tap a number!`,
+      dots: { count: 3 * base, perRow: base },
+    };
+  }
+  if (view === 'primes') {
+    return {
+      headline,
+      subject: 'prime',
+      text: 'A prime, like 7, fits only in a single line. Try for a rectangle, and some dots are left over. Tap a number to see its dots!',
+      dots: { count: 7, perRow: 3 },
+    };
+  }
+  return {
+    headline,
+    subject: 'composite',
+    text: 'A composite, like 6, fills a rectangle. Its sides, 2 and 3, are called factors of 6. Tap a composite to split it!',
+    dots: { count: 6, perRow: 3, rectangle: true },
+  };
+}
+
+const GO_AND_SPLIT = 'Split it on Composites.';
+
+/** A page for each factor pair, from the squarest rectangle to the single row. */
+function compositePages(n: number, view: ChartView): Caption[] {
+  const factors = factorsOf(n);
+  const rowCounts = factors.filter((factor) => factor * factor <= n).reverse();
+  return rowCounts.map((rows, page) => {
+    const perRow = n / rows;
+    const dots = { count: n, perRow, rectangle: true };
+    const found = writeList(factors.filter((factor) => factor >= rows && factor <= perRow));
+    const sides = rows === perRow ? `${rows} is a factor` : `${rows} and ${perRow} are factors`;
+    const lesson = `${describeDots(dots)}, so ${sides} of ${n}`;
+    const texts = {
+      first: `${lesson}, besides 1 and ${n}. ${view === 'composites' ? '' : GO_AND_SPLIT}`.trim(),
+      further: `${lesson}. So far we have ${found}.`,
+      last: `${describeDots(dots)}. Now we have all the factors of ${n}: ${found}.`,
+    };
+    return {
+      headline: `${n} is composite`,
+      subject: 'composite',
+      text: page === 0 ? texts.first : rows === 1 ? texts.last : texts.further,
+      dots,
+      next: rows === 1 ? 'Again' : 'More factors',
+    };
+  });
+}
+
+/** Why the trying goes from 3 to 5, and from 5 to 7. */
+const SKIPS: Record<number, string> = {
+  3: ' Skip 4: rows of 4 would split into rows of 2.',
+  5: ' Skip 6: rows of 6 would split into rows of 2.',
+};
+
+/** A page for each length of row that has to be tried. */
+function primePages(n: number): Caption[] {
+  const about = { headline: `${n} is prime`, subject: 'prime' } as const;
+  const tries = primesToTry(n);
+  if (tries.length === 0) {
+    const text = `${explainKind(n)} The smallest rectangle, 2 rows of 2, needs 4 dots.`;
+    return [{ ...about, text, dots: { count: n, perRow: n, rectangle: true } }];
+  }
+  return tries.map((perRow, page) => {
+    const dots = { count: n, perRow };
+    const tried = `Rows of ${perRow} leave ${leftOver(dots)} over`;
+    const stop = `We can stop: ${pastTheSquare(n)}`;
+    if (tries.length === 1) return { ...about, dots, text: `${explainKind(n)} ${tried}. ${stop}.` };
+    if (page === tries.length - 1) {
+      const text = `${tried}. ${stop}, so a rectangle would need a shorter side, and none fits.`;
+      return { ...about, dots, text, next: 'Again' };
+    }
+    const failed = `${tried}, so ${perRow} is not a factor of ${n}.`;
+    const text = page === 0 ? `${explainKind(n)} ${failed}` : `${failed}${SKIPS[perRow]}`;
+    return { ...about, dots, text, next: `Try ${tries[page + 1]}` };
+  });
+}
+
+function multiplePage(n: number, base: number): Caption {
+  const dots = { count: n, perRow: base };
+  const fits = leftOver(dots) === 0;
+  const lesson = fits ? `, with none left over. So ${base} is a factor of ${n}.` : '.';
+  return {
+    headline: `${n} is ${fits ? '' : 'not '}a multiple of ${base}`,
+    subject: fits ? 'multiple' : 'other',
+    text: `${describeDots(dots)}${lesson}${isComposite(n) ? ` You can split ${n} on Composites.` : ''}`,
+    dots,
+  };
+}
+
+export const ONE_CAPTION: Caption = {
+  headline: '1 is neither',
+  subject: 'neither',
+  text: `${explainKind(1)} A prime has two factors, and a composite has more.`,
+  dots: { count: 1, perRow: 1 },
+};
+
+/** The pages that answer a tap. Where the tap opens Factorization, they are read on coming back. */
+export function tapCaptions(n: number, view: ChartView): Caption[] {
+  if (n === 1) return [ONE_CAPTION];
+  const base = multipleBase(view);
+  if (base !== null) return [multiplePage(n, base)];
+  return isPrime(n) ? primePages(n) : compositePages(n, view);
 }

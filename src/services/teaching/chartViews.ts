@@ -26,6 +26,10 @@ export function isInView(n: number, view: ChartView): boolean {
   return kindOf(n) === (view === 'primes' ? 'prime' : 'composite');
 }
 
+export function opensFactorization(n: number, view: ChartView): boolean {
+  return view === 'composites' && isInView(n, view);
+}
+
 export function numbersInView(view: ChartView): number[] {
   return CHART_NUMBERS.filter((n) => isInView(n, view));
 }

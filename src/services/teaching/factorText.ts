@@ -1,12 +1,12 @@
-import { type Split, splitOf } from '../numbers/factorTree';
+import { type Split, splitBy } from '../numbers/factorTree';
 import { type Power, powersOf, writeList, writePower, writeProduct } from '../numbers/notation';
-import { factorsOf, isPrime, kindOf, PRIMES } from '../numbers/primes';
+import { isPrime, kindOf, PRIMES, primesToTry, smallestPrimeFactor } from '../numbers/primes';
 
-export const writeSplit = ({ value, prime, rest }: Split): string =>
-  `${value} = ${prime} × ${rest}`;
+export const writeSplit = ({ value, factor, rest }: Split): string =>
+  `${value} = ${factor} × ${rest}`;
 
-export const writeDivision = ({ value, prime, rest }: Split): string =>
-  `${value} ÷ ${prime} = ${rest}`;
+export const writeDivision = ({ value, factor, rest }: Split): string =>
+  `${value} ÷ ${factor} = ${rest}`;
 
 export function explainKind(n: number): string {
   switch (kindOf(n)) {
@@ -15,28 +15,62 @@ export function explainKind(n: number): string {
     case 'prime':
       return `${n} is prime: only 1 and ${n} divide it.`;
     case 'composite':
-      return `${writeSplit(splitOf(n))}, so it is composite.`;
+      return `${writeSplit(splitBy(n, smallestPrimeFactor(n)))}. It has factors besides 1 and ${n}, so it is composite.`;
   }
 }
 
 export const alreadyPrime = (n: number): string => `${n} is already prime, so it cannot split.`;
 
-/** How a child can tell that the split's prime goes in. */
-export function splitReason({ value, prime, rest }: Split): string {
-  if (rest === 1) return 'it is prime';
-  if (prime === 2) return 'it is even';
-  if (prime === 5) return 'it ends in 5';
-  if (prime === 3) {
-    // Adding up one digit would explain nothing.
-    if (value < 10) return 'it is in the 3 times table';
-    return `its digits add up to ${Math.floor(value / 10) + (value % 10)}`;
-  }
-  const tried = PRIMES.filter((smaller) => smaller < prime);
-  return `${writeList(tried)} do not go in, but ${prime} does`;
+/** "2, 3 and 5 do not go into 29". */
+export const noneGoInto = (tried: number[], n: number): string =>
+  `${writeList(tried)} ${tried.length > 1 ? 'do' : 'does'} not go into ${n}`;
+
+/** Why no more primes need trying: "7 × 7 is more than 29". */
+export function pastTheSquare(n: number): string {
+  const next = PRIMES[primesToTry(n).length];
+  return `${next} × ${next} is more than ${n}`;
 }
 
-export function explainSplit(split: Split): string {
-  return `Look at ${split.value}: ${splitReason(split)}. So ${writeSplit(split)}.`;
+/** A child knows the one-digit primes by sight, but has to test a larger one. */
+export const isPrimeBySight = (n: number): boolean => n < 10 && isPrime(n);
+
+export function provePrime(n: number): string {
+  return `${noneGoInto(primesToTry(n), n)}, and ${pastTheSquare(n)}. So ${n} is prime.`;
+}
+
+const addsDigits = (n: number): boolean => n > 10 && smallestPrimeFactor(n) === 3;
+
+/** How a child can find the smallest prime that goes into n. */
+export function splitReason(n: number): string {
+  const prime = smallestPrimeFactor(n);
+  if (prime === n) return `${n} is prime`;
+  if (prime === 2) return `${n} is even`;
+  if (prime === 5) return `${n} ends in 5`;
+  if (addsDigits(n)) {
+    const [tens, ones] = [Math.floor(n / 10), n % 10];
+    return `${tens} + ${ones} = ${tens + ones}, and 3 goes into ${tens + ones}`;
+  }
+  if (prime === 3) return `${n} is in the 3 times table`;
+  return `${noneGoInto(PRIMES.slice(0, PRIMES.indexOf(prime)), n)}, but ${prime} does`;
+}
+
+/** The reason as a sentence that can stand away from its picture. */
+export function explainReason(n: number): string {
+  return `${addsDigits(n) ? `Add the digits of ${n}: ` : ''}${splitReason(n)}.`;
+}
+
+export function explainSplit(split: Split, write = writeSplit): string {
+  return `${explainReason(split.value)} So ${write(split)}.`;
+}
+
+/** What stands beside one split of a tree or one rung of a ladder. */
+export interface StepNote {
+  sum?: string;
+  reason?: string;
+}
+
+export function noteOn(split: Split, write = writeSplit): StepNote {
+  return { sum: write(split), reason: splitReason(split.value) };
 }
 
 export function writeFactorization(n: number): string {
@@ -50,19 +84,4 @@ function speakPower({ prime, exponent }: Power): string {
 export function speakFactorization(n: number): string {
   if (isPrime(n)) return writeFactorization(n);
   return `${n} equals ${powersOf(n).map(speakPower).join(', times ')}`;
-}
-
-/** The most even first split that is not the one the tree takes, if there is one. */
-export function otherFirstSplit(n: number): [number, number] | null {
-  const { prime } = splitOf(n);
-  const factor = factorsOf(n).findLast((f) => f > prime && f * f <= n);
-  return factor ? [factor, n / factor] : null;
-}
-
-export function closingLine(n: number): string {
-  if (isPrime(n)) return explainKind(n);
-  const other = otherFirstSplit(n);
-  return other
-    ? `Start with ${n} = ${writeProduct(other)} instead, and you end with the same primes.`
-    : 'Only primes are left, so the splitting stops.';
 }

@@ -1,14 +1,13 @@
 import { splitCount } from '../numbers/factorTree';
-import { gcf, ladderOf, leftColumn } from '../numbers/ladder';
-import { listingSteps, listMultiples } from '../numbers/multiples';
-import { writeList } from '../numbers/notation';
-import { factorsOf } from '../numbers/primes';
+import { gcf, ladderOf, lcm, leftColumn, type Rung } from '../numbers/ladder';
+import { listingSteps, listMultiples, rowBehind } from '../numbers/multiples';
+import { withArticle, writeList } from '../numbers/notation';
+import { factorsOf, isComposite, isPrime } from '../numbers/primes';
 import { matchPrimes } from '../numbers/sharedPrimes';
 import { gcfFromPrimes, writeAnswer } from './answers';
+import type { StepNote } from './factorText';
 
 export type Goal = 'lcm' | 'gcf';
-
-export type Method = 'multiples' | 'ladder' | 'factors' | 'primes';
 
 export type Answers = Partial<Record<Goal, string>>;
 
@@ -19,25 +18,27 @@ export interface Working {
   answers: Answers;
 }
 
-function byMultiples(a: number, b: number): Working {
-  const lastStep = listingSteps(a, b);
-  const endsAt = (step: number): number[] =>
-    listMultiples(a, b, step).map((row) => row[row.length - 1]);
-  const [common] = endsAt(lastStep);
+export function byMultiples(a: number, b: number): Working {
+  const common = lcm(a, b);
   return {
-    lastStep,
+    lastStep: listingSteps(a, b),
     lineAt: (step) => {
-      if (step === lastStep) return `${common} is the first number that is in both rows.`;
+      const rows = listMultiples(a, b, step);
+      const behind = rowBehind(rows);
+      if (behind === null) return `${common} is the first number that is in both rows.`;
       if (step === 0) return 'Tap Next to add a multiple to the row that is behind.';
-      const [endA, endB] = endsAt(step);
-      const [end, base] = endA < endB ? [endA, a] : [endB, b];
-      return `The row of ${base} is behind. What is ${end} + ${base}?`;
+      const row = rows[behind];
+      return `The multiples of ${row[0]} are behind. What is ${row.at(-1)} + ${row[0]}?`;
     },
     answers: { lcm: writeAnswer('LCM', [common]) },
   };
 }
 
-function byLadder(a: number, b: number, goal: Goal): Working {
+export const noteOnRung = ({ divisor, values }: Rung): StepNote => ({
+  reason: `${divisor} goes into both ${writeList(values)}`,
+});
+
+export function byLadder(a: number, b: number, goal: Goal): Working {
   const ladder = ladderOf([a, b]);
   const { rungs, foot } = ladder;
   const shared = leftColumn(ladder);
@@ -45,8 +46,9 @@ function byLadder(a: number, b: number, goal: Goal): Working {
     if (shared.length === 0) {
       return `No prime goes into both ${a} and ${b}${goal === 'lcm' ? ', so multiply them' : ''}.`;
     }
-    const rule =
-      goal === 'lcm' ? 'LCM = GCF × the two numbers at the foot' : 'Multiply the left column';
+    const toGcf =
+      shared.length > 1 ? 'Multiply the circled primes' : 'The circled prime is the GCF';
+    const rule = goal === 'lcm' ? 'Multiply the GCF by those two numbers' : toGcf;
     return `No prime goes into both ${writeList(foot)}. ${rule}.`;
   };
   const lastStep = shared.length > 0 ? shared.length + 1 : 0;
@@ -55,7 +57,7 @@ function byLadder(a: number, b: number, goal: Goal): Working {
     lastStep,
     lineAt: (step) => {
       if (step === lastStep) return ending();
-      if (step === 0) return `What is the smallest prime that goes into both ${a} and ${b}?`;
+      if (step === 0) return `Look for a prime that goes into both ${a} and ${b}.`;
       const { divisor, values } = rungs[step - 1];
       const divisions = values.map((value) => `${value} ÷ ${divisor} = ${value / divisor}`);
       return `${divisor} goes into both: ${writeList(divisions)}.`;
@@ -71,13 +73,13 @@ export function sharedFactors(a: number, b: number): number[] {
   return factorsOf(a).filter((factor) => b % factor === 0);
 }
 
-function byFactors(a: number, b: number): Working {
+export function byFactors(a: number, b: number): Working {
   const shared = sharedFactors(a, b);
   const greatest = Math.max(...shared);
   const line =
     shared.length === 1
       ? 'Only 1 is in both lists, so it is the greatest.'
-      : `The filled factors are in both lists. The greatest of them is ${greatest}.`;
+      : `The factors in dark blue are in both lists. The greatest of them is ${greatest}.`;
   return { lastStep: 0, lineAt: () => line, answers: { gcf: writeAnswer('GCF', [greatest]) } };
 }
 
@@ -85,28 +87,31 @@ function byFactors(a: number, b: number): Working {
 export const growingSteps = (a: number, b: number): number =>
   Math.max(splitCount(a), splitCount(b));
 
-function byPrimes(a: number, b: number): Working {
+export function byPrimes(a: number, b: number): Working {
   const { shared } = matchPrimes(a, b);
   const grown = growingSteps(a, b);
   const lastStep = grown + shared.length + 1;
+  const numbers = [...new Set([a, b])];
+  const primes = numbers.filter(isPrime);
+  const unsplit =
+    primes.length > 0
+      ? `${writeList(primes)} ${primes.length > 1 ? 'are' : 'is'} prime already. `
+      : '';
   return {
     lastStep,
     lineAt: (step) => {
-      if (step < grown) return 'Split both numbers until only primes are left.';
-      if (step === grown) return 'Only primes are left. Which ones do both numbers have?';
-      if (step < lastStep) return `Pair a ${shared[step - grown - 1]} from each number.`;
-      return shared.length > 0
-        ? 'Multiply one prime from each pair.'
-        : 'No prime has a partner in the other number.';
+      if (step < grown) {
+        return `${unsplit}Split ${writeList(numbers.filter(isComposite))} until only primes are left.`;
+      }
+      if (step === grown) return `${unsplit}Which primes do both numbers have?`;
+      if (step < lastStep) return `Pair ${withArticle(shared[step - grown - 1])} from each number.`;
+      if (shared.length === 0) return `${unsplit}No prime is in both rows, so there are no pairs.`;
+      return shared.length === 1
+        ? `${unsplit}There is one pair, so its prime is the GCF.`
+        : 'Take one prime from each pair, and multiply.';
     },
     answers: { gcf: gcfFromPrimes(shared) },
   };
-}
-
-const WORKINGS = { multiples: byMultiples, ladder: byLadder, factors: byFactors, primes: byPrimes };
-
-export function workOut(method: Method, a: number, b: number, goal: Goal): Working {
-  return WORKINGS[method](a, b, goal);
 }
 
 /** Leaves room for slow frames within the 15 s that the longest list may take. */

@@ -1,28 +1,34 @@
+import { clamp } from '../numbers/range';
+
 export interface Playback {
   step: number;
   playing: boolean;
 }
 
-export type PlaybackCommand = 'tick' | 'toggle' | 'forward' | 'back' | 'skip' | 'replay';
+export type PlaybackCommand = 'tick' | 'toggle' | 'forward' | 'back' | 'skip' | 'replay' | 'rewind';
 
-/** Stepping by hand pauses, and playing stops by itself at the `last` step. */
+/** Playing stops by itself at the `last` step. */
+export function limitTo({ step, playing }: Playback, last: number): Playback {
+  return { step: clamp(step, 0, last), playing: playing && step < last };
+}
+
+/** Stepping by hand pauses. The result may lie past the end, so read it through `limitTo`. */
 export function afterCommand(now: Playback, command: PlaybackCommand, last: number): Playback {
-  const at = (step: number, playing: boolean): Playback => ({
-    step: Math.max(0, Math.min(step, last)),
-    playing: playing && step < last,
-  });
+  const { step, playing } = limitTo(now, last);
   switch (command) {
     case 'tick':
-      return now.playing ? at(now.step + 1, true) : now;
+      return playing ? { step: step + 1, playing } : now;
     case 'toggle':
-      return now.step === last ? at(0, true) : at(now.step, !now.playing);
+      return step === last ? { step: 0, playing: true } : { step, playing: !playing };
     case 'forward':
-      return at(now.step + 1, false);
+      return { step: step + 1, playing: false };
     case 'back':
-      return at(now.step - 1, false);
+      return { step: step - 1, playing: false };
     case 'skip':
-      return at(last, false);
+      return { step: Infinity, playing: false };
     case 'replay':
-      return at(0, true);
+      return { step: 0, playing: true };
+    case 'rewind':
+      return { step: 0, playing: false };
   }
 }

@@ -5,14 +5,14 @@ import {
   beginGuided,
   dropLeaf,
   type GuidedState,
-  splitCell,
+  splitHeldCell,
 } from '@/services/activities/guided';
 import type { Region } from '@/services/numbers/sharedPrimes';
 
 export interface GuidedSlice {
   guided: GuidedState | null;
   startGuided: (a: number, b: number) => void;
-  splitGuidedCell: (value: number) => void;
+  splitGuidedCell: (id: number) => void;
   dropGuidedLeaf: (index: number, region: Region) => void;
   advanceGuided: () => void;
   leaveGuided: () => void;
@@ -24,7 +24,7 @@ export function guidedSlice(set: StoreApi<GuidedSlice>['setState']): GuidedSlice
   return {
     guided: null,
     startGuided: (a, b) => set({ guided: beginGuided(a, b) }),
-    splitGuidedCell: (value) => apply((state) => splitCell(state, value)),
+    splitGuidedCell: (id) => apply((state) => splitHeldCell(state, id)),
     dropGuidedLeaf: (index, region) => apply((state) => dropLeaf(state, index, region)),
     advanceGuided: () => apply(advance),
     leaveGuided: () => set({ guided: null }),

@@ -1,18 +1,21 @@
 import type { StoreApi } from 'zustand';
 
-import type { Archive } from '../archive';
+import type { Persistence } from '../persistence';
 
 export interface LaunchSlice {
   /** Something stored was lost or could not be read, and the child has not yet been told. */
-  loadTrouble: boolean;
+  loadFailed: boolean;
   load: () => Promise<void>;
-  dismissLoadTrouble: () => void;
+  dismissLoadFailure: () => void;
 }
 
-export function launchSlice(set: StoreApi<LaunchSlice>['setState'], archive: Archive): LaunchSlice {
+export function launchSlice(
+  set: StoreApi<LaunchSlice>['setState'],
+  persistence: Persistence
+): LaunchSlice {
   return {
-    loadTrouble: false,
-    load: archive.open,
-    dismissLoadTrouble: () => set({ loadTrouble: false }),
+    loadFailed: false,
+    load: persistence.load,
+    dismissLoadFailure: () => set({ loadFailed: false }),
   };
 }

@@ -1,6 +1,6 @@
 import { type PairFields, type SavedPair, withPair } from '@/services/records/pairs';
 
-import type { Archive } from '../archive';
+import type { Persistence } from '../persistence';
 
 export interface PairsSlice {
   pairs: SavedPair[];
@@ -8,7 +8,7 @@ export interface PairsSlice {
   deletePair: (id: string) => Promise<void>;
 }
 
-export function pairsSlice(archive: Archive, newId: () => string): PairsSlice {
+export function pairsSlice(persistence: Persistence, newId: () => string): PairsSlice {
   return {
     pairs: [],
     savePair: (fields, edited) => {
@@ -19,8 +19,9 @@ export function pairsSlice(archive: Archive, newId: () => string): PairsSlice {
         createdAt: edited?.createdAt ?? now,
         updatedAt: now,
       };
-      return archive.edit('pairs', (pairs) => withPair(pairs, pair));
+      return persistence.edit('pairs', (pairs) => withPair(pairs, pair));
     },
-    deletePair: (id) => archive.edit('pairs', (pairs) => pairs.filter((pair) => pair.id !== id)),
+    deletePair: (id) =>
+      persistence.edit('pairs', (pairs) => pairs.filter((pair) => pair.id !== id)),
   };
 }

@@ -1,15 +1,15 @@
 import { type Settings, settingsFormat } from '@/services/records/settings';
 
-import type { Archive } from '../archive';
+import type { Persistence } from '../persistence';
 
 export interface SettingsSlice {
   settings: Settings;
   changeSettings: (changes: Partial<Settings>) => Promise<void>;
 }
 
-export function settingsSlice(archive: Archive): SettingsSlice {
+export function settingsSlice(persistence: Persistence): SettingsSlice {
   return {
     settings: settingsFormat.fresh,
-    changeSettings: (changes) => archive.edit('settings', (old) => ({ ...old, ...changes })),
+    changeSettings: (changes) => persistence.edit('settings', (old) => ({ ...old, ...changes })),
   };
 }

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* The colours carry meaning, and numbers stand over drawings that a browser cannot recolour. */
+      html {
+        color-scheme: only light;
+        forced-color-adjust: none;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Prime Cells needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { COLUMNS, type FillTone, SMALLEST_PITCH } from '@/components/shared/grid/gridShapes';
+import { HundredGrid } from '@/components/shared/grid/HundredGrid';
+import { Sweep } from '@/components/shared/grid/Sweep';
+import { PictureCard } from '@/components/shared/layout/Card';
+import { Slot } from '@/components/shared/layout/Slot';
+import { keptPrimes } from '@/services/numbers/sieve';
+import { circleLabel } from '@/services/teaching/chartText';
+import { type ChartView, numbersInView } from '@/services/teaching/chartViews';
+import { sieveLabel } from '@/services/teaching/sieveText';
+
+import { Crossings } from './Crossings';
+import { NeitherTag, TAG_HEIGHT } from './NeitherTag';
+
+interface ChartGridProps {
+  view: ChartView;
+  tapped: number | null;
+  sieveStep: number | null;
+  onTap: (n: number) => void;
+}
+
+const TONES: Partial<Record<ChartView, FillTone>> = { primes: 'prime', composites: 'composite' };
+
+export function ChartGrid({ view, tapped, sieveStep, onTap }: ChartGridProps): ReactNode {
+  const filled = sieveStep === null ? numbersInView(view) : keptPrimes(sieveStep);
+  const tone = TONES[view] ?? 'accent';
+  const labelOf = (n: number): string =>
+    sieveStep === null ? circleLabel(n, view) : sieveLabel(n, sieveStep);
+  return (
+    <PictureCard>
+      <Slot minHeight={(COLUMNS + TAG_HEIGHT) * SMALLEST_PITCH}>
+        {({ width, height }) => {
+          const pitch = Math.min(width / COLUMNS, height / (COLUMNS + TAG_HEIGHT));
+          return (
+            <>
+              <NeitherTag pitch={pitch} />
+              <HundredGrid
+                pitch={pitch}
+                idPrefix="cell"
+                filled={filled}
+                tone={tone}
+                marked={tapped}
+                labelOf={labelOf}
+                onPress={onTap}
+              >
+                {sieveStep !== null && <Crossings key={sieveStep} step={sieveStep} pitch={pitch} />}
+                <Sweep key={`${view} ${sieveStep}`} numbers={filled} tone={tone} pitch={pitch} />
+              </HundredGrid>
+            </>
+          );
+        }}
+      </Slot>
+    </PictureCard>
+  );
+}

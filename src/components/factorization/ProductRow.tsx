@@ -1,0 +1,97 @@
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { imageProps } from '@/components/shared/accessibility';
+import { Disc, type DiscLook } from '@/components/shared/shapes/Disc';
+import { easeInOut } from '@/components/shared/shapes/geometry';
+import { PictureText } from '@/components/shared/text/AppText';
+import { useEntrance } from '@/hooks/useEntrance';
+import { useViewport } from '@/hooks/useViewport';
+import { palette, timings } from '@/theme';
+
+export interface Term {
+  value: number;
+  look: DiscLook;
+  /** The place that it slides here from. */
+  from?: number;
+}
+
+/** The room for a × sign, in disc radii. */
+export const TIMES_WIDTH = 1.1;
+
+export function useTermRadius(): number {
+  const { roomy, zoom } = useViewport();
+  return Math.round((roomy ? 15.5 : 13) * zoom);
+}
+
+interface ProductRowProps {
+  /** Writes "72 = " first. */
+  n?: number;
+  terms: Term[];
+  testID?: string;
+}
+
+/** Numbers in their circles, written out as a product. */
+export function ProductRow({ n, terms, testID }: ProductRowProps): ReactNode {
+  const radius = useTermRadius();
+  const product = terms.map(({ value }) => value).join(' times ');
+  // Before the first split, "72 = 72" would say nothing.
+  const lead = terms.length > 1 && n;
+  return (
+    <View
+      testID={testID}
+      {...imageProps(lead ? `${lead} equals ${product}` : product)}
+      style={styles.row}
+    >
+      {lead && (
+        <PictureText style={{ fontSize: Math.round(1.15 * radius) }}>{`${lead} = `}</PictureText>
+      )}
+      {terms.map(({ value, look, from }, place) => {
+        const disc = <Disc value={value} radius={radius} look={look} />;
+        return (
+          <Fragment key={place}>
+            {place > 0 && (
+              <PictureText
+                style={[
+                  styles.times,
+                  { width: TIMES_WIDTH * radius, fontSize: Math.floor(0.9 * radius) },
+                ]}
+              >
+                {' × '}
+              </PictureText>
+            )}
+            {from === undefined ? (
+              disc
+            ) : (
+              <Slide places={from - place} radius={radius}>
+                {disc}
+              </Slide>
+            )}
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Waits where it was, then hops into place: over the row when going right, under it when going left. */
+function Slide({
+  places,
+  radius,
+  children,
+}: PropsWithChildren<{ places: number; radius: number }>): ReactNode {
+  const progress = useEntrance(true, timings.gather, timings.beforeGather);
+  const distance = places * (2 + TIMES_WIDTH) * radius;
+  const hop = useAnimatedStyle(() => {
+    const share = easeInOut(progress.get());
+    const rise = Math.sign(distance) * radius * Math.sin(Math.PI * share);
+    return { transform: [{ translateX: distance * (1 - share) }, { translateY: rise }] };
+  });
+  return <Animated.View style={hop}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  times: { textAlign: 'center', color: palette.muted },
+});

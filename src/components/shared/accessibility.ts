@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, type AccessibilityProps, Platform, type ViewProps } from 'react-native';
+
+import type { Hold } from '@/hooks/useHold';
+
+/** Makes a drawing one stop for a screen reader. */
+export const imageProps = (label: string): ViewProps => ({
+  accessible: true,
+  role: 'img',
+  'aria-label': label,
+});
+
+/** React Native 0.81 maps `aria-live` on a View but not on a Text; this works on both. */
+const LIVE_REGION = { accessibilityLiveRegion: 'polite' } as const;
+
+/**
+ * Has a screen reader say `text` whenever it changes. Spread the result on the element that shows
+ * it: Android and browsers speak a live region, while iOS has to be asked.
+ */
+export function useAnnouncement(text: string | undefined): typeof LIVE_REGION {
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !text) return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
+  return LIVE_REGION;
+}
+
+/** VoiceOver reads out an action's name and TalkBack its label, so both are plain words. */
+const SPLIT = { name: 'Split into primes', label: 'Split into primes' };
+
+/** Offers a hold in the screen reader's list of actions. */
+export function holdAction(
+  hold: Hold
+): AccessibilityProps & Pick<ViewProps, 'onAccessibilityAction'> {
+  return { accessibilityActions: [SPLIT], onAccessibilityAction: hold.complete };
+}
+
+/** Makes a double tap stand for the hold too. VoiceOver has its own event, and would say "activate". */
+export function holdOnActivate(hold: Hold): ReturnType<typeof holdAction> {
+  return {
+    ...holdAction(hold),
+    ...(Platform.OS === 'android' && {
+      accessibilityActions: [{ ...SPLIT, name: 'activate' }, SPLIT],
+    }),
+  };
+}

@@ -1,0 +1,109 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { type PressRule, usePress } from '@/hooks/usePress';
+import { useViewport } from '@/hooks/useViewport';
+import { corner, palette, pressedLook, space } from '@/theme';
+
+import { AppText, TITLE_GROWTH } from '../text/AppText';
+
+interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  pressRule?: PressRule;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What every control shares: a thumb-sized target that shrinks a little when pressed. */
+export function Tappable({ onPress, pressRule, style, ...rest }: TappableProps): ReactNode {
+  const { target } = useViewport();
+  const press = usePress(() => {
+    if (!rest.disabled) onPress();
+  }, pressRule);
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.tappable,
+        { minWidth: target, minHeight: target },
+        style,
+        pressed && pressedLook,
+      ]}
+      {...press}
+      {...rest}
+    />
+  );
+}
+
+const LOOKS = {
+  main: { fill: palette.accent, ink: palette.onFill },
+  quiet: { fill: palette.tint, ink: palette.accentDark },
+  caution: { fill: palette.caution, ink: palette.onFill },
+  disabled: { fill: palette.line, ink: palette.muted },
+};
+
+interface ButtonProps extends TappableProps {
+  label: string;
+  look?: keyof typeof LOOKS;
+  /** For a button in a tight bar: its text is smaller, and grows less with the device's. */
+  compact?: boolean;
+}
+
+export function Button({ label, look = 'main', compact, style, ...rest }: ButtonProps): ReactNode {
+  const { fill, ink } = LOOKS[rest.disabled ? 'disabled' : look];
+  return (
+    <Tappable
+      style={[styles.button, compact && styles.compact, { backgroundColor: fill }, style]}
+      {...rest}
+    >
+      <AppText
+        size={compact ? undefined : 'md'}
+        mostGrowth={compact ? TITLE_GROWTH : undefined}
+        bold
+        centered
+        color={ink}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps extends TappableProps {
+  icon: LucideIcon;
+  /** Shown under the icon. Without it, give an `aria-label`. */
+  label?: string;
+  color?: string;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  color = palette.accentDark,
+  ...rest
+}: IconButtonProps): ReactNode {
+  const { zoom } = useViewport();
+  const ink = rest.disabled ? palette.faint : color;
+  return (
+    <Tappable {...rest}>
+      <Icon size={Math.ceil(24 * zoom)} color={ink} />
+      {label && (
+        <AppText size="xs" mostGrowth={TITLE_GROWTH} bold centered color={ink}>
+          {label}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tappable: { alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
+  button: { borderRadius: corner.md, paddingHorizontal: space.md, paddingVertical: space.xs },
+  compact: { paddingHorizontal: space.sm },
+});

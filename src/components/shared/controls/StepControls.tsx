@@ -1,0 +1,84 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StepPlayer } from '@/hooks/useStepPlayer';
+import { corner, palette } from '@/theme';
+
+import { IconButton } from './Buttons';
+
+interface StepControlsProps extends PropsWithChildren {
+  player: StepPlayer;
+  playLabel?: string;
+}
+
+/** `children` is a further button for the same row, which then takes Play's place as the main one. */
+export function StepControls({
+  player,
+  playLabel = 'Play',
+  children,
+}: StepControlsProps): ReactNode {
+  const { step, lastStep, playing, send } = player;
+  const [atStart, atEnd, stepless] = [step === 0, step === lastStep, lastStep === 0];
+  const main = !children && !stepless;
+  return (
+    <View style={styles.row}>
+      <IconButton
+        testID="replay"
+        icon={RotateCcw}
+        label="Replay"
+        disabled={stepless}
+        onPress={() => send('replay')}
+        style={styles.control}
+      />
+      <IconButton
+        testID="step-back"
+        icon={ArrowLeft}
+        label="Step back"
+        disabled={atStart}
+        onPress={() => send('back')}
+        style={styles.control}
+      />
+      <IconButton
+        testID="play-pause"
+        icon={playing ? Pause : Play}
+        label={playing ? 'Pause' : playLabel}
+        color={main ? palette.onFill : undefined}
+        disabled={stepless}
+        onPress={() => send('toggle')}
+        style={[styles.control, styles.play, main && styles.main]}
+      />
+      <IconButton
+        testID="step-forward"
+        icon={ArrowRight}
+        label="Next"
+        aria-label="Next step"
+        disabled={atEnd}
+        onPress={() => send('forward')}
+        style={styles.control}
+      />
+      <IconButton
+        testID="skip"
+        icon={ChevronsRight}
+        label="Skip"
+        aria-label="Skip to the end"
+        disabled={atEnd}
+        onPress={() => send('skip')}
+        style={styles.control}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  control: { flexGrow: 1 },
+  play: { borderRadius: corner.md, backgroundColor: palette.tint },
+  main: { backgroundColor: palette.accent },
+});

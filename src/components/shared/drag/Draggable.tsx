@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import type { Hold } from '@/hooks/useHold';
+import { usePress } from '@/hooks/usePress';
+import { corner, palette } from '@/theme';
+
+import { holdAction } from '../accessibility';
+import { centeredAt, type Point } from '../shapes/geometry';
+import { pieceFace, SHORT_TAPS_ONLY } from './pieceProps';
+import { useDrag } from './useDrag';
+import type { Board } from './useDragBoard';
+
+export interface DraggableProps extends PropsWithChildren {
+  board: Board;
+  piece: number;
+  home: Point;
+  size: number;
+  pickedUp: boolean;
+  label: string;
+  testID: string;
+  /** Lets the piece be held as well as dragged. */
+  hold?: Hold;
+}
+
+/**
+ * A piece that is dragged to a zone, or tapped and then sent there with a second tap. Its target
+ * stays at home under the picture: iOS cancels a touch whose view is raised, and cannot tell a drag
+ * from a hold on one that moves.
+ */
+export function Draggable(props: DraggableProps): ReactNode {
+  const { board, piece, home, size, pickedUp, label, testID, hold, children } = props;
+  const { gesture, motion, inAir, tap } = useDrag(board, piece, home, hold !== undefined);
+  const press = usePress(tap);
+  const place = centeredAt(home, size);
+  return (
+    <>
+      <GestureDetector gesture={hold ? Gesture.Simultaneous(gesture, hold.gesture) : gesture}>
+        <Pressable
+          role="button"
+          testID={testID}
+          aria-label={pickedUp ? `${label}, picked up` : label}
+          accessibilityHint={pickedUp ? 'Puts it down.' : 'Picks it up. Then choose where it goes.'}
+          {...press}
+          {...(hold && { ...holdAction(hold), ...SHORT_TAPS_ONLY })}
+          style={place}
+        />
+      </GestureDetector>
+      <Animated.View
+        aria-hidden
+        testID={`face-${testID}`}
+        style={[place, pieceFace(inAir || hold?.holding), pickedUp && styles.pickedUp, motion]}
+      >
+        {children}
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickedUp: { borderRadius: corner.lg, backgroundColor: palette.accent },
+});

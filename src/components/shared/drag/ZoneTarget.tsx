@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { type NativeTouchEvent, Pressable, type PressableProps } from 'react-native';
+
+import { usePress } from '@/hooks/usePress';
+
+import { centeredAt, type Circle, type Point, type Size } from '../shapes/geometry';
+import { type Zone, zoneAt } from './zones';
+
+interface ZoneTargetProps {
+  circles: readonly Circle[];
+  center: Point;
+  size: Size;
+  onTap: (zone: Zone) => void;
+  /** Makes it a button. A keyboard or a screen reader then chooses the zone at its centre. */
+  label?: string;
+  testID?: string;
+}
+
+/** Takes the tap that sends a piece to a zone, and judges it by the drawn circles, as a drag is. */
+export function ZoneTarget({
+  circles,
+  center,
+  size,
+  onTap,
+  label,
+  testID,
+}: ZoneTargetProps): ReactNode {
+  const press = usePress((event) => {
+    if (!event) return onTap(zoneAt(circles, center));
+    // A browser's click calls them offsetX and offsetY.
+    const at: Partial<NativeTouchEvent & Pick<MouseEvent, 'offsetX' | 'offsetY'>> =
+      event.nativeEvent;
+    const x = center.x - size.width / 2 + Number(at.locationX ?? at.offsetX);
+    const y = center.y - size.height / 2 + Number(at.locationY ?? at.offsetY);
+    onTap(zoneAt(circles, { x, y }));
+  });
+  const role: PressableProps = label
+    ? { role: 'button', 'aria-label': label }
+    : { accessible: false, 'aria-hidden': true, tabIndex: -1 };
+  return (
+    <Pressable
+      testID={testID}
+      {...role}
+      {...press}
+      style={centeredAt(center, size.width, size.height)}
+    />
+  );
+}

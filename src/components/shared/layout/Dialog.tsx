@@ -1,0 +1,94 @@
+import X from 'lucide-react-native/icons/x';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+
+import { usePress } from '@/hooks/usePress';
+import { useViewport } from '@/hooks/useViewport';
+import { noteShift } from '@/services/input/tapGuard';
+import { corner, palette, space } from '@/theme';
+
+import { IconButton } from '../controls/Buttons';
+import type { Size } from '../shapes/geometry';
+import { AppText, TITLE_GROWTH } from '../text/AppText';
+import { Scroller } from './Scroller';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  testID?: string;
+  /** For a picture, which needs to be given its room. Without it the dialog fits its content. */
+  fill?: Partial<Size>;
+}
+
+/** The app's one modal. A tap outside, Escape and Android's back button all close it. */
+export function Dialog({ title, onClose, testID, fill, children }: DialogProps): ReactNode {
+  const { columnWidth, insets, gap, roomy, wide } = useViewport();
+  const outside = usePress(onClose);
+  // Leaves a strip above and below the card in which a tap closes it.
+  const strip = roomy ? space.xxl : wide ? space.xs : space.md;
+  const margins = {
+    paddingTop: insets.top + strip,
+    paddingBottom: insets.bottom + strip,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  useLayoutEffect(() => {
+    noteShift();
+    return noteShift;
+  }, []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, margins]}>
+        <View
+          testID={testID}
+          onAccessibilityEscape={onClose}
+          style={[styles.card, { width: fill?.width ?? columnWidth, height: fill?.height }]}
+        >
+          <View style={styles.top}>
+            <AppText heading={2} size="lg" mostGrowth={TITLE_GROWTH} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton testID="close" aria-label="Close" icon={X} onPress={onClose} />
+          </View>
+          <View style={[styles.body, { paddingHorizontal: gap, paddingBottom: gap }]}>
+            {fill ? children : <Scroller>{children}</Scroller>}
+          </View>
+        </View>
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          {...outside}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.scrim,
+  },
+  card: {
+    zIndex: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: corner.xl,
+    backgroundColor: palette.background,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  title: { flex: 1 },
+  body: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, space } from '@/theme';
+
+import { AppText } from './AppText';
+
+export type Definition = [topic: string, words: string];
+
+export function DefinitionList({ items }: { items: Definition[] }): ReactNode {
+  return (
+    <View style={styles.list}>
+      {items.map(([topic, words]) => (
+        <View key={topic}>
+          <AppText bold>{topic}</AppText>
+          <AppText color={palette.muted}>{words}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.md } });

@@ -1,0 +1,9 @@
+import { useState } from 'react';
+
+/** What `value` was before its latest change; at first, the value itself. */
+export function usePrevious(value: number): number {
+  const [seen, setSeen] = useState({ previous: value, value });
+  if (seen.value === value) return seen.previous;
+  setSeen({ previous: seen.value, value });
+  return seen.value;
+}

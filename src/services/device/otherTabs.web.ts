@@ -1,0 +1,3 @@
+export function onOtherTabWrite(listener: () => void): void {
+  window.addEventListener('storage', listener);
+}

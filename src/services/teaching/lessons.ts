@@ -1,0 +1,39 @@
+import { byFactors, byLadder, byMultiples, byPrimes, type Goal, type Working } from './lessonSteps';
+
+interface MethodPlan {
+  name: string;
+  /** Whether it plays by itself, waits for Next or Auto, or has no steps. */
+  steps: 'played' | 'asked' | 'none';
+  workOut: (a: number, b: number, goal: Goal) => Working;
+}
+
+export type Method = 'multiples' | 'ladder' | 'factors' | 'primes';
+
+export const METHODS: Record<Method, MethodPlan> = {
+  multiples: { name: 'List multiples', steps: 'asked', workOut: byMultiples },
+  factors: { name: 'List factors', steps: 'none', workOut: byFactors },
+  primes: { name: 'Prime factorization', steps: 'played', workOut: byPrimes },
+  ladder: { name: 'Division ladder', steps: 'played', workOut: byLadder },
+};
+
+export interface LessonPlan {
+  goal: Goal;
+  /** Said on every visit, because children swap the two. */
+  meaning: string;
+  methods: Method[];
+}
+
+export const LESSONS: Record<'lcmLesson' | 'gcfLesson', LessonPlan> = {
+  lcmLesson: {
+    goal: 'lcm',
+    meaning: 'The least common multiple (LCM) is the smallest number that both go into.',
+    methods: ['multiples', 'ladder'],
+  },
+  gcfLesson: {
+    goal: 'gcf',
+    meaning: 'The greatest common factor (GCF, or HCF) is the largest number that goes into both.',
+    methods: ['factors', 'primes', 'ladder'],
+  },
+};
+
+export const isLesson = (activity: string): boolean => activity in LESSONS;
