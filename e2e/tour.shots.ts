@@ -2,7 +2,9 @@ import { enlargeText } from './support/largeText';
 import { SIZES, test } from './support/test';
 import { TOUR } from './support/tour';
 
-for (const [size, viewport] of Object.entries({ ...SIZES, 'small-large-text': SIZES.small })) {
+const LARGE_TEXT = { 'small-large-text': SIZES.small, 'phone-large-text': SIZES.phone };
+
+for (const [size, viewport] of Object.entries({ ...SIZES, ...LARGE_TEXT })) {
   test.describe(size, () => {
     test.use({ viewport });
     for (const [part, walk] of Object.entries(TOUR)) {
@@ -12,10 +14,10 @@ for (const [size, viewport] of Object.entries({ ...SIZES, 'small-large-text': SI
         if (largeText) await page.addInitScript(enlargeText);
         await child.restart();
         const shoot = async (name) => {
-          await page.waitForTimeout(650);
+          await page.waitForTimeout(/ending|sieve/.test(name) ? 2400 : 800);
           await page.screenshot({ path: `.cache/screenshots/${size}/${name}.png` });
         };
-        await walk(child, shoot, !largeText);
+        await walk(child, shoot, ['small', 'phone', 'tabletWide'].includes(size));
       });
     }
   });

@@ -26,9 +26,15 @@ export const test = base.extend({
 });
 
 export const SIZES = {
+  short: { width: 320, height: 496 },
   small: { width: 320, height: 568 },
+  medium: { width: 375, height: 667 },
   phone: { width: 390, height: 844 },
+  smallWide: { width: 568, height: 320 },
+  phoneWide: { width: 844, height: 390 },
   tablet: { width: 820, height: 1180 },
+  tabletWide: { width: 1180, height: 820 },
+  classroom: { width: 1366, height: 768 },
 };
 
 export { expect };

@@ -19,7 +19,7 @@ async function lesson(child, stop, activity, tabs, pairs) {
     await child.choose(a, b);
     for (const tab of tabs) {
       await child.tap(`tab-${tab}`);
-      if (tab !== 'factors') await child.tap('skip');
+      if (tab !== 'factors') await child.skip();
       await stop(`${activity}-${tab}-${a}-${b}`);
     }
   }
@@ -40,19 +40,66 @@ export const TOUR = {
 
   async chart(child, stop, thorough) {
     await child.tap('home-chart');
-    const multiples = thorough ? [2, 3, 5, 7, 10, 11] : [3];
-    for (const view of ['primes', ...multiples.map((k) => `mult${k}`), 'composites']) {
-      await child.tap(`view-${view}`);
-      await stop(`chart-${view}`);
+    await stop('chart-primes');
+    for (const n of thorough ? [1, 2, 12, 49, 91, 94, 100, 97] : [94, 97]) {
+      await child.tap(`cell-${n}`);
+      await stop(`chart-primes-${n}`);
     }
-    for (const n of thorough ? [4, 49, 54, 72, 96, 100] : [49, 96]) {
-      await child.tap(`cell-${n}`, 'skip');
+    await child.tap('next-pair', 'next-pair', 'next-pair');
+    await stop('chart-primes-97-last');
+    await child.tap('cell-96', 'next-pair', 'next-pair', 'next-pair', 'next-pair', 'next-pair');
+    await stop('chart-primes-96-last');
+    for (const k of thorough ? [3, 11] : [3]) {
+      await child.tap(`view-mult${k}`);
+      await stop(`chart-mult${k}`);
+      await child.tap('cell-58');
+      await stop(`chart-mult${k}-58`);
+    }
+    await child.tap('view-composites');
+    await stop('chart-composites');
+  },
+
+  async sieve(child, stop) {
+    await child.tap('home-chart', 'sieve');
+    for (let step = 0; step < 5; step++) {
+      await stop(`sieve-${step}`);
+      await child.tap('sieve-next');
+    }
+    await stop('sieve-5');
+    await child.tap('cell-91');
+    await stop('sieve-91');
+  },
+
+  async watching(child, stop, thorough) {
+    await child.tap('home-chart', 'view-composites');
+    for (const n of thorough ? [91, 58, 72, 81, 96, 100] : [87, 96]) {
+      await child.tap(`cell-${n}`);
+      await child.skip();
       await stop(`factors-${n}-tree`);
       await child.tap('tab-division');
+      await child.skip();
       await stop(`factors-${n}-division`);
       await child.tap('back');
     }
     await stop('chart-seen');
+  },
+
+  async yourTurn(child, stop) {
+    await child.factorize(96);
+    await child.tap('your-turn');
+    await stop('turn-start');
+    await child.keys(8, 2, 'prime', 7);
+    await stop('turn-hint');
+    await child.keys(2, 3, 2);
+    await stop('turn-ending');
+    await child.tap('another-way');
+    await child.keys(2, 2, 2, 2);
+    await stop('turn-deepest');
+    await child.tap('tab-division');
+    await child.keys(3, 2);
+    await stop('turn-ladder');
+    await child.keys(2, 2, 2, 2);
+    await stop('turn-ladder-ending');
   },
 
   async games(child, stop) {
@@ -65,7 +112,7 @@ export const TOUR = {
     }
     await stop('game-result');
     await child.el('placed-96').press('Enter');
-    await child.tap('skip');
+    await child.skip();
     await stop('game-overlay');
   },
 

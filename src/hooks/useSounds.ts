@@ -6,9 +6,9 @@ import { useStore } from '@/store';
 
 import { afterPaint } from './afterPaint';
 
-/** Holds the sounds ready while a screen is open, unless sound is off. */
-export function useSounds(): (verdict: Verdict) => void {
-  const soundOn = useStore((state) => state.settings.soundOn);
+/** Holds the sounds ready while they are `wanted`, unless sound is off. */
+export function useSounds(wanted = true): (verdict: Verdict) => void {
+  const soundOn = useStore((state) => state.settings.soundOn) && wanted;
   const speaker = useRef<Speaker>(null);
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ChartCaption } from '@/components/chart/ChartCaption';
 import { ChartGrid } from '@/components/chart/ChartGrid';
@@ -7,6 +8,7 @@ import { Button } from '@/components/shared/controls/Buttons';
 import { PictureLayout } from '@/components/shared/layout/PictureLayout';
 import { Screen } from '@/components/shared/layout/Screen';
 import { useChart } from '@/hooks/useChart';
+import { corner, palette, space } from '@/theme';
 
 export function ChartScreen(): ReactNode {
   const { view, tapped, sieveStep, caption, chooseView, tap, startSieve, next } = useChart();
@@ -18,7 +20,14 @@ export function ChartScreen(): ReactNode {
       action={
         view === 'primes' &&
         !sieving && (
-          <Button testID="sieve" label="Why these?" look="quiet" compact onPress={startSieve} />
+          <Button
+            testID="sieve"
+            label="Why these?"
+            look="quiet"
+            compact
+            onPress={startSieve}
+            style={styles.sieve}
+          />
         )
       }
     >
@@ -35,3 +44,13 @@ export function ChartScreen(): ReactNode {
     </Screen>
   );
 }
+
+// The whole height of the title bar takes the tap, but the button looks clear of its edges.
+const styles = StyleSheet.create({
+  sieve: {
+    borderWidth: space.xs,
+    borderColor: palette.background,
+    borderRadius: corner.lg,
+    paddingHorizontal: 12,
+  },
+});

@@ -1,17 +1,25 @@
-import type { ReactNode } from 'react';
+import Eye from 'lucide-react-native/icons/eye';
+import { type ReactNode, useEffect } from 'react';
 
 import { Watching } from '@/components/factorization/Watching';
+import { YourTurn } from '@/components/practice/YourTurn';
+import { IconButton } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Screen } from '@/components/shared/layout/Screen';
 import { Message } from '@/components/shared/text/Message';
 import { useStepMs } from '@/hooks/usePacing';
+import { usePractice } from '@/hooks/usePractice';
 import type { ScreenProps } from '@/navigation/routes';
+import { harderNumber } from '@/services/activities/harderNumber';
 import { FACTORABLE_RULE, readFactorable } from '@/services/numbers/parse';
+import { isComposite } from '@/services/numbers/primes';
+import { useStore } from '@/store';
 
-export function FactorizationScreen({ route }: ScreenProps<'Factorization'>): ReactNode {
-  const stepMs = useStepMs();
+export function FactorizationScreen({
+  route,
+  navigation,
+}: ScreenProps<'Factorization'>): ReactNode {
   const n = readFactorable(route.params?.n ?? '');
-
   if (n === null) {
     return (
       <Screen title="Prime factors">
@@ -21,9 +29,39 @@ export function FactorizationScreen({ route }: ScreenProps<'Factorization'>): Re
       </Screen>
     );
   }
+  return <Factorization n={n} onChange={(next) => navigation.setParams({ n: `${next}` })} />;
+}
+
+function Factorization({ n, onChange }: { n: number; onChange: (n: number) => void }): ReactNode {
+  const stepMs = useStepMs();
+  const showOnChart = useStore((state) => state.showOnChart);
+  const { active, practice, actions, start, stop } = usePractice(n);
+
+  // The chart's card is about this number when the child goes back.
+  useEffect(() => showOnChart(n), [n, showOnChart]);
+
   return (
-    <Screen spread title={`Prime factors of ${n}`}>
-      <Watching key={n} n={n} stepMs={stepMs} />
+    <Screen
+      spread
+      title={`Prime factors of ${n}`}
+      action={active && <IconButton testID="watch" icon={Eye} label="Watch" onPress={stop} />}
+    >
+      {active ? (
+        <YourTurn
+          practice={practice}
+          actions={actions}
+          stepMs={stepMs}
+          onNextNumber={() => onChange(harderNumber(n))}
+        />
+      ) : (
+        <Watching
+          key={n}
+          n={n}
+          stepMs={stepMs}
+          firstMethod={practice.method}
+          onYourTurn={isComposite(n) ? start : undefined}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { MethodPicture } from '@/components/lesson/MethodPicture';
 import { type Segment, Segments } from '@/components/shared/controls/Segments';
@@ -72,7 +72,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
         }
         picture={
           <PictureCard>
-            <AppText centered color={palette.muted}>
+            <AppText centered color={palette.muted} style={styles.meaning}>
               {meaning}
             </AppText>
             <MethodPicture
@@ -94,3 +94,5 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ meaning: { paddingVertical: 2 } });

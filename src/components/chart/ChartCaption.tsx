@@ -8,7 +8,7 @@ import { Slot } from '@/components/shared/layout/Slot';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
 import { useViewport } from '@/hooks/useViewport';
-import type { Caption } from '@/services/teaching/dots';
+import type { Caption, Subject } from '@/services/teaching/dots';
 import { palette, space } from '@/theme';
 
 import { Dots } from './Dots';
@@ -19,12 +19,12 @@ interface ChartCaptionProps {
   onNext: () => void;
 }
 
-const COLORS: Record<Caption['subject'], string> = {
+const COLORS: Record<Subject, string> = {
   prime: palette.prime,
   composite: palette.composite,
   neither: palette.neither,
   multiple: palette.accent,
-  other: palette.muted,
+  other: palette.ink,
 };
 
 /** From this window height, the card takes a share of it for the dots. Below it, words come first. */
@@ -46,7 +46,7 @@ export function ChartCaption({ caption, nextID, onNext }: ChartCaptionProps): Re
         testID="headline"
         bold
         centered
-        size={roomy ? 'xl' : 'md'}
+        size={roomy ? 'xl' : height >= DOTS_FROM ? 'lg' : 'md'}
         mostGrowth={TITLE_GROWTH}
         color={color}
         {...live}
@@ -56,7 +56,13 @@ export function ChartCaption({ caption, nextID, onNext }: ChartCaptionProps): Re
       <Slot>
         {(size) =>
           size.height >= SHORTEST_DOTS && (
-            <Dots key={dots.count} dots={dots} color={color} zoom={zoom} {...size} />
+            <Dots
+              key={dots.count}
+              dots={dots}
+              color={COLORS[caption.dotsSubject ?? subject]}
+              zoom={zoom}
+              {...size}
+            />
           )
         }
       </Slot>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { COLUMNS, type FillTone, SMALLEST_PITCH } from '@/components/shared/grid/gridShapes';
+import { COLUMNS, type FillTone } from '@/components/shared/grid/gridShapes';
 import { HundredGrid } from '@/components/shared/grid/HundredGrid';
 import { Sweep } from '@/components/shared/grid/Sweep';
 import { PictureCard } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
+import { useViewport } from '@/hooks/useViewport';
 import { keptPrimes } from '@/services/numbers/sieve';
 import { circleLabel } from '@/services/teaching/chartText';
 import { type ChartView, numbersInView } from '@/services/teaching/chartViews';
@@ -22,14 +23,18 @@ interface ChartGridProps {
 
 const TONES: Partial<Record<ChartView, FillTone>> = { primes: 'prime', composites: 'composite' };
 
+/** With less room than this for a cell, the chart scrolls. A phone on its side has no more to give. */
+const SMALLEST_PITCH = { upright: 26, wide: 23 };
+
 export function ChartGrid({ view, tapped, sieveStep, onTap }: ChartGridProps): ReactNode {
+  const { wide } = useViewport();
   const filled = sieveStep === null ? numbersInView(view) : keptPrimes(sieveStep);
   const tone = TONES[view] ?? 'accent';
   const labelOf = (n: number): string =>
     sieveStep === null ? circleLabel(n, view) : sieveLabel(n, sieveStep);
   return (
     <PictureCard>
-      <Slot minHeight={(COLUMNS + TAG_HEIGHT) * SMALLEST_PITCH}>
+      <Slot minHeight={(COLUMNS + TAG_HEIGHT) * SMALLEST_PITCH[wide ? 'wide' : 'upright']}>
         {({ width, height }) => {
           const pitch = Math.min(width / COLUMNS, height / (COLUMNS + TAG_HEIGHT));
           return (

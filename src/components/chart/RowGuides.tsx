@@ -54,7 +54,7 @@ export function RowGuides({ dots, layout, room, color, fontSize }: RowGuidesProp
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, arrival]}>
       <Drawing {...room}>
-        <Path d={bands(rowStarts.slice(0, rows))} fill={color} fillOpacity={0.14} />
+        <Path d={bands(rowStarts.slice(0, rows))} fill={color} fillOpacity={0.18} />
         <Path
           d={bands(rowStarts.slice(rows))}
           fill="none"

@@ -13,10 +13,10 @@ export interface DotsLayout {
 
 // All in pitches.
 const ROW_STEP = 1.16;
-const STACK_GAP = 0.7;
+const STACK_GAP = 1;
 
-/** A further stack has to make the dots this much larger to be worth it. */
-const WORTH_A_STACK = 1.1;
+/** Dots that reach this share of their largest size need no further stack. */
+const LARGE_ENOUGH = 0.35;
 
 /** Sets the dots out in their rows. Rows too many for one stack go on in the next, like newspaper columns. */
 export function layOutDots(
@@ -36,7 +36,9 @@ export function layOutDots(
   };
   const { stackHeight, across, pitch } = countFrom(1, rectangle ? 1 : rows)
     .map((stacks) => fit(Math.ceil(rows / stacks)))
-    .reduce((best, other) => (other.pitch > best.pitch * WORTH_A_STACK ? other : best));
+    .reduce((best, other) =>
+      best.pitch < LARGE_ENOUGH * largestPitch && other.pitch > best.pitch ? other : best
+    );
 
   const rowStarts = countFrom(0, rows - 1).map((row) => ({
     x:

@@ -21,7 +21,7 @@ interface PowerBracesProps {
  * because children read 2³ as 6.
  */
 export function PowerBraces({ n, shown, delay }: PowerBracesProps): ReactNode {
-  const radius = useTermRadius();
+  const radius = useTermRadius(n);
   const pitch = (2 + TIMES_WIDTH) * radius;
   const spanOf = (primes: number): number => primes * pitch - TIMES_WIDTH * radius;
   return (

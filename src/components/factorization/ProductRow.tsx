@@ -8,6 +8,7 @@ import { easeInOut } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useViewport } from '@/hooks/useViewport';
+import { primeFactors } from '@/services/numbers/primes';
 import { palette, timings } from '@/theme';
 
 export interface Term {
@@ -20,24 +21,31 @@ export interface Term {
 /** The room for a × sign, in disc radii. */
 export const TIMES_WIDTH = 1.1;
 
-export function useTermRadius(): number {
-  const { roomy, zoom } = useViewport();
-  return Math.round((roomy ? 15.5 : 13) * zoom);
+/** The room that a row leaves for what stands before it, such as "72 = ". */
+const LEAD_WIDTH = 76;
+
+/** As large as lets all of n's primes stand in one row. */
+export function useTermRadius(n: number): number {
+  const { roomy, wide, zoom, panelWidth } = useViewport();
+  const across = primeFactors(n).length * (2 + TIMES_WIDTH) - TIMES_WIDTH;
+  const fitting = (panelWidth - (roomy ? 1.3 : 1) * LEAD_WIDTH * zoom) / across;
+  return Math.round(Math.min(fitting, (roomy ? (wide ? 20 : 16) : 13) * zoom));
 }
 
 interface ProductRowProps {
-  /** Writes "72 = " first. */
-  n?: number;
+  n: number;
+  /** Leaves out the "72 = ". */
+  bare?: boolean;
   terms: Term[];
   testID?: string;
 }
 
 /** Numbers in their circles, written out as a product. */
-export function ProductRow({ n, terms, testID }: ProductRowProps): ReactNode {
-  const radius = useTermRadius();
+export function ProductRow({ n, bare, terms, testID }: ProductRowProps): ReactNode {
+  const radius = useTermRadius(n);
   const product = terms.map(({ value }) => value).join(' times ');
   // Before the first split, "72 = 72" would say nothing.
-  const lead = terms.length > 1 && n;
+  const lead = terms.length > 1 && !bare && n;
   return (
     <View
       testID={testID}

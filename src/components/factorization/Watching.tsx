@@ -17,6 +17,7 @@ import { factorTree } from '@/services/numbers/factorTree';
 import { divisionsOf, ladderOf } from '@/services/numbers/ladder';
 import { type FactorMethod, primesFound, storyLine } from '@/services/teaching/factorStory';
 import { noteOn, speakFactorization, writeDivision } from '@/services/teaching/factorText';
+import { TARGET } from '@/theme';
 
 import { FactorResult } from './FactorResult';
 import { MethodTabs } from './MethodTabs';
@@ -45,11 +46,10 @@ export function Watching({
   const yourTurn = onYourTurn && (
     <Button
       testID="your-turn"
-      label={roomy ? 'Your turn' : 'Your\nturn'}
-      aria-label="Your turn"
+      label="Your turn"
       compact={!roomy}
       onPress={() => onYourTurn(method)}
-      style={!roomy && styles.grow}
+      style={!roomy && styles.inRow}
     />
   );
 
@@ -65,9 +65,7 @@ export function Watching({
       <DivisionLadder
         ladder={ladder}
         rungsShown={rungs}
-        notes={divisionsOf(ladder)
-          .slice(0, rungs)
-          .map((split) => noteOn(split, writeDivision))}
+        notes={divisionsOf(ladder).map((split) => noteOn(split, writeDivision))}
         {...size}
       />
     );
@@ -83,7 +81,7 @@ export function Watching({
     >
       <Message
         lines={3}
-        text={`${storyLine(n, method, player)}${ended && onYourTurn ? ' Now you try!' : ''}`}
+        text={`${storyLine(n, method, player)}${ended && onYourTurn ? ' Now\u00a0you\u00a0try!' : ''}`}
         unseen={ended ? `${speakFactorization(n)}.` : undefined}
       />
       <FactorResult n={n} method={method} step={step} stepMs={stepMs} />
@@ -93,4 +91,4 @@ export function Watching({
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ inRow: { width: TARGET, flexGrow: 1, paddingHorizontal: 0 } });

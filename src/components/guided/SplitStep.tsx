@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Holdable } from '@/components/shared/hold/Holdable';
 import { PictureCard } from '@/components/shared/layout/Card';
@@ -30,7 +31,7 @@ export function SplitStep({ tree, holdMs, stepMs, onHold }: SplitStepProps): Rea
     />
   );
   return (
-    <PictureCard>
+    <PictureCard style={styles.unclipped}>
       <Slot minHeight={leastTreeHeight(6)}>
         {(size) => (
           <FactorTree
@@ -45,3 +46,6 @@ export function SplitStep({ tree, holdMs, stepMs, onHold }: SplitStepProps): Rea
     </PictureCard>
   );
 }
+
+// The ring of a hold reaches past the card's edge.
+const styles = StyleSheet.create({ unclipped: { overflow: 'visible' } });

@@ -30,11 +30,16 @@ export function MethodPicture({ method, ...props }: PictureProps & { method: Met
 
 function PairLadder({ pair, step }: PictureProps): ReactNode {
   const ladder = ladderOf(pair);
-  const notes = ladder.rungs.slice(0, step).map(noteOnRung);
+  const { rungs } = ladder;
   return (
-    <Slot minHeight={leastLadderHeight(ladder.rungs.length + 1)}>
+    <Slot minHeight={leastLadderHeight(rungs.length + 2)}>
       {(size) => (
-        <DivisionLadder ladder={ladder} rungsShown={notes.length} notes={notes} {...size} />
+        <DivisionLadder
+          ladder={ladder}
+          rungsShown={Math.min(step, rungs.length)}
+          notes={rungs.map(noteOnRung)}
+          {...size}
+        />
       )}
     </Slot>
   );

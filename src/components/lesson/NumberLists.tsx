@@ -98,7 +98,7 @@ export function FactorLists({ pair }: { pair: NumberPair }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lists: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.xs, padding: space.xs },
+  lists: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.xs },
   title: { paddingLeft: space.xs, paddingBottom: space.xs },
 
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -71,6 +71,28 @@ export function splitsOf(tree: FactorNode): Split[] {
   return parentsOf(tree).map(({ value, children }) => splitBy(value, children[0].value));
 }
 
+function replaceCell(tree: FactorNode, cell: FactorNode): FactorNode {
+  if (tree.id === cell.id) return cell;
+  if (!hasSplit(tree)) return tree;
+  const [left, right] = tree.children;
+  return { ...tree, children: [replaceCell(left, cell), replaceCell(right, cell)] };
+}
+
+/** Divides one leaf by any of its factors but 1 and itself. */
+export function splitLeaf(tree: FactorNode, leaf: FactorNode, factor: number): FactorNode {
+  const born = cellsOf(tree).length;
+  const children: ParentNode['children'] = [
+    loneCell(factor, born),
+    loneCell(leaf.value / factor, born + 1),
+  ];
+  return replaceCell(tree, { ...leaf, children, expanded: true });
+}
+
+/** Only for the newest split, so that the ids stay in an unbroken run. */
+export function unsplit(tree: FactorNode, { id, value }: ParentNode): FactorNode {
+  return replaceCell(tree, loneCell(value, id));
+}
+
 export function nextToSplit(tree: FactorNode): FactorNode | undefined {
   return leavesOf(tree).find(({ value }) => isComposite(value));
 }

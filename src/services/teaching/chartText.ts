@@ -30,18 +30,20 @@ export function viewCaption(view: ChartView): Caption {
   const headline = `${numbersInView(view).length} ${viewName(view)}`;
   const base = multipleBase(view);
   if (base !== null) {
+    // 3 rows of 3 would not show which way the rows run.
+    const count = base * (base === 3 ? 4 : 3);
     return {
       headline,
       subject: 'multiple',
-      text: `Multiples of ${base}, like ${3 * base}, fill rows of ${base} with none left over. ${PATTERNS[base]} Tap a number!`,
-      dots: { count: 3 * base, perRow: base },
+      text: `Multiples of ${base}, like ${count}, fill rows of ${base} with none left over. ${PATTERNS[base]} Tap a number!`,
+      dots: { count, perRow: base },
     };
   }
   if (view === 'primes') {
     return {
       headline,
       subject: 'prime',
-      text: 'A prime, like 7, fits only in a single line. Try for a rectangle, and some dots are left over. Tap a number to see its dots!',
+      text: '7 dots cannot fill a rectangle, only a thin line. A number like that is prime. Tap any number to see its dots!',
       dots: { count: 7, perRow: 3 },
     };
   }
@@ -53,7 +55,7 @@ export function viewCaption(view: ChartView): Caption {
   };
 }
 
-const GO_AND_SPLIT = 'Split it on Composites.';
+const GO_AND_SPLIT = 'Go to Composites to split it.';
 
 /** A page for each factor pair, from the squarest rectangle to the single row. */
 function compositePages(n: number, view: ChartView): Caption[] {
@@ -116,8 +118,9 @@ function multiplePage(n: number, base: number): Caption {
   return {
     headline: `${n} is ${fits ? '' : 'not '}a multiple of ${base}`,
     subject: fits ? 'multiple' : 'other',
-    text: `${describeDots(dots)}${lesson}${isComposite(n) ? ` You can split ${n} on Composites.` : ''}`,
+    text: `${describeDots(dots)}${lesson}${isComposite(n) ? ` Go to Composites to split ${n}.` : ''}`,
     dots,
+    dotsSubject: 'multiple',
   };
 }
 

@@ -24,13 +24,17 @@ export function describeDots(dots: DotRows): string {
   return `${dots.count} dots make ${writeRows(dots)}`;
 }
 
+/** What a headline or a picture is about, which gives it its colour. */
+export type Subject = NumberKind | 'multiple' | 'other';
+
 /** One page of the card under the chart. */
 export interface Caption {
   headline: string;
-  /** What the headline is about, which gives it its colour. */
-  subject: NumberKind | 'multiple' | 'other';
+  subject: Subject;
   text: string;
   dots: DotRows;
+  /** Where the dots are about something other than the headline. */
+  dotsSubject?: Subject;
   /** The words on the button that leads on from this page. */
   next?: string;
 }

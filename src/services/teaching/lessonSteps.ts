@@ -35,7 +35,7 @@ export function byMultiples(a: number, b: number): Working {
 }
 
 export const noteOnRung = ({ divisor, values }: Rung): StepNote => ({
-  reason: `${divisor} goes into both ${writeList(values)}`,
+  reason: `${divisor} goes into ${values.join('\u00a0and\u00a0')}`,
 });
 
 export function byLadder(a: number, b: number, goal: Goal): Working {

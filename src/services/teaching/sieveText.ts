@@ -23,6 +23,7 @@ function stepCaption(step: number): Caption {
       subject: 'other',
       text: 'We will cross out every number that fills a rectangle, like 4. We leave 1 gray, because it is not prime.',
       dots: { count: 4, perRow: 2, rectangle: true },
+      dotsSubject: 'composite',
     };
   }
   const prime = PRIMES[step - 1];
@@ -32,18 +33,19 @@ function stepCaption(step: number): Caption {
       subject: 'prime',
       text: `${prime} has nothing left to cross out. ${2 * prime}, ${3 * prime} and the rest are out already, and ${prime} × ${prime} is more than ${LARGEST}.`,
       dots: { count: 2 * prime, perRow: prime, rectangle: true },
+      dotsSubject: 'composite',
     };
   }
   const crossed = newlyCrossedOut(step);
   const [first] = crossed;
-  const why =
-    step === 1 ? `${prime} is the first prime.` : `Nothing crossed ${prime} out, so it is prime.`;
-  const count = `${crossed.length} ${step === 1 ? 'numbers' : 'more'}`;
+  const why = step === 1 ? `${prime} is the first prime.` : `${prime} is still in, so it is prime.`;
+  const count = `${crossed.length} ${step === 1 ? '' : 'more '}numbers`;
   return {
     headline: `Keep ${prime}`,
     subject: 'prime',
-    text: `${why} Its other multiples, like ${first}, fill rows of ${prime}. That crosses out ${count}.`,
+    text: `${why} Its other multiples, like ${first}, fill rows of ${prime}. We cross out ${count}.`,
     dots: { count: first, perRow: prime, rectangle: true },
+    dotsSubject: 'composite',
   };
 }
 
@@ -51,7 +53,7 @@ function numberCaption(n: number, step: number): Caption {
   if (n === 1) return ONE_CAPTION;
   const taker = crossedOutBy(n, step);
   if (taker) {
-    const dots = { count: n, perRow: taker };
+    const dots = { count: n, perRow: n / taker, rectangle: true };
     const text = `${taker} crossed it out, because ${describeDots(dots)}. So ${n} is composite.`;
     return { headline: `${n} is crossed out`, subject: 'composite', text, dots };
   }

@@ -88,13 +88,13 @@ export function IconButton({
   color = palette.accentDark,
   ...rest
 }: IconButtonProps): ReactNode {
-  const { zoom } = useViewport();
+  const { zoom, roomy } = useViewport();
   const ink = rest.disabled ? palette.faint : color;
   return (
     <Tappable {...rest}>
       <Icon size={Math.ceil(24 * zoom)} color={ink} />
       {label && (
-        <AppText size="xs" mostGrowth={TITLE_GROWTH} bold centered color={ink}>
+        <AppText size="xs" mostGrowth={TITLE_GROWTH} bold={roomy} centered color={ink}>
           {label}
         </AppText>
       )}

@@ -76,7 +76,7 @@ function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
       onPress={() => onChange(value)}
       style={[styles.segment, { minWidth }, chosen && { backgroundColor: color }]}
     >
-      <AppText bold centered size={size} color={chosen ? palette.onFill : color}>
+      <AppText bold centered size={size} mostGrowth={1.5} color={chosen ? palette.onFill : color}>
         {label}
       </AppText>
     </Tappable>

@@ -4,6 +4,8 @@ import { type GestureResponderEvent, StyleSheet, Text, type ViewProps } from 're
 import { LARGEST } from '@/services/numbers/range';
 import { palette, textSize, typeface } from '@/theme';
 
+import { FIXED_SIZE } from '../text/AppText';
+
 export type CellLook = 'plain' | 'filled' | 'disabled';
 
 interface GridCellProps {
@@ -40,7 +42,7 @@ export function GridCell({
       testID={`${idPrefix}-${n}`}
       aria-label={label}
       aria-disabled={disabled || undefined}
-      allowFontScaling={false}
+      {...FIXED_SIZE}
       suppressHighlighting
       onPress={disabled ? undefined : (event) => onPress(n, event)}
       {...touch}

@@ -22,12 +22,12 @@ interface SwollenCircleProps {
 export function SwollenCircle({ n, pitch, tone }: SwollenCircleProps): ReactNode {
   const radius = Math.max(LEAST_RADIUS, pitch * 0.8);
   const center = cellCenter(n, pitch);
-  // It rises a little, so that its number clears the finger, and stays on the screen at the edges.
-  const edge = radius - space.sm;
+  // It rises a little, so that its number clears the finger, and stays on its card at the edges.
+  const edge = radius - space.xs;
   const place = centeredAt(
     {
       x: clamp(center.x, edge, pitch * COLUMNS - edge),
-      y: Math.max(radius / 2, center.y - radius * 0.6),
+      y: Math.max(edge, center.y - radius * 0.6),
     },
     2 * radius
   );

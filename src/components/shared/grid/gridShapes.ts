@@ -4,9 +4,6 @@ import { circlePath, type Point } from '../shapes/geometry';
 
 export const COLUMNS = 10;
 
-/** The smallest cell that holds its number at a readable size. */
-export const SMALLEST_PITCH = 23;
-
 export type FillTone = 'prime' | 'composite' | 'accent';
 
 export const circleRadius = (pitch: number): number => pitch * 0.46;

@@ -18,8 +18,9 @@ import { StepNotes } from '../text/StepNotes';
 interface DivisionLadderProps extends Size {
   ladder: Ladder;
   rungsShown: number;
-  /** One for each rung shown. */
+  /** One for each rung, shown or not. */
   notes: StepNote[];
+  idPrefix?: string;
   /** Keeps room for this many rungs, for a ladder that is still being worked out. */
   sizedFor?: number;
   /** Leaves the bottom number without a colour that would give it away. */
@@ -37,7 +38,16 @@ const COLUMN = 1.2;
 
 /** The ladder as it is written by hand, for one number or two. Its rows never move. */
 export function DivisionLadder(props: DivisionLadderProps): ReactNode {
-  const { ladder, rungsShown, notes, sizedFor, openBottom, width, height } = props;
+  const {
+    ladder,
+    rungsShown,
+    notes,
+    sizedFor,
+    openBottom,
+    width,
+    height,
+    idPrefix = 'ladder',
+  } = props;
   const { zoom } = useViewport();
   const rows = [...ladder.rungs.map(({ values }) => values), ladder.foot];
   const rowCount = (sizedFor ?? ladder.rungs.length) + 1;
@@ -47,8 +57,10 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
     height / rowCount,
     (width * (ladder.foot.length > 1 ? 0.6 : 0.48)) / across
   );
-  // The ladder and its notes stand together in the middle of a wide room.
-  const notesWidth = rowCount > 1 ? Math.min(width - across * row, 230 * zoom) : 0;
+  // The ladder and its notes stand together in the middle of their room.
+  const longestReason = Math.max(0, ...notes.map(({ reason }) => reason?.length ?? 0));
+  const wanted = Math.max(130, 9 * longestReason) * zoom;
+  const notesWidth = notes.length > 0 || sizedFor ? Math.min(width - across * row, wanted) : 0;
   const before = usePrevious(rungsShown);
   const top = (height - rowCount * row) / 2;
 
@@ -58,6 +70,7 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
         <View key={index} style={[styles.row, { top: top + index * row, height: row }]}>
           {(index < rungsShown || rowCount === 1) && (
             <Bracket
+              testID={`${idPrefix}-divisor`}
               divisor={ladder.rungs[index]?.divisor}
               fresh={index >= before}
               row={row}
@@ -68,7 +81,7 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
             {values.map((value, place) => (
               <PictureText
                 key={place}
-                testID={index === rungsShown ? 'ladder-bottom' : undefined}
+                testID={index === rungsShown ? `${idPrefix}-bottom` : undefined}
                 style={[
                   styles.value,
                   {
@@ -85,7 +98,7 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
         </View>
       ))}
       <StepNotes
-        notes={notes}
+        notes={notes.slice(0, rungsShown)}
         middles={notes.map((_, index) => top + (index + 0.5) * row)}
         width={notesWidth}
         height={row}
@@ -97,18 +110,19 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
 interface BracketProps {
   /** Without one, it is the empty bracket of two numbers that share no prime. */
   divisor?: number;
+  testID: string;
   fresh: boolean;
   row: number;
   columns: number;
 }
 
-function Bracket({ divisor, fresh, row, columns }: BracketProps): ReactNode {
+function Bracket({ divisor, testID, fresh, row, columns }: BracketProps): ReactNode {
   return (
     <Appear animate={fresh} drop={0} style={styles.part}>
       <View style={{ width: row }}>
         {divisor && (
           <Disc
-            testID="ladder-divisor"
+            testID={testID}
             {...imageProps(`${divisor}`)}
             value={divisor}
             radius={Math.max(11, row * 0.42)}

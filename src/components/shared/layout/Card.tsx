@@ -7,7 +7,7 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
   return <View style={[styles.card, style]} {...rest} />;
 }
 
-/** A card that fills the room left for a picture. */
+/** A card that fills the room left for a picture. It clips, or a cell's wide target could make it scroll. */
 export function PictureCard({ style, ...rest }: ViewProps): ReactNode {
   return <View testID="picture" style={[styles.card, styles.picture, style]} {...rest} />;
 }
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   card: { backgroundColor: palette.surface, borderRadius: corner.lg, padding: space.md },
-  picture: { flexGrow: 1, padding: space.xs },
+  picture: { flexGrow: 1, padding: space.xs, overflow: 'hidden' },
 });

@@ -20,12 +20,14 @@ interface DialogProps extends PropsWithChildren {
   fill?: Partial<Size>;
 }
 
+const SHORT_WINDOW = 540;
+
 /** The app's one modal. A tap outside, Escape and Android's back button all close it. */
 export function Dialog({ title, onClose, testID, fill, children }: DialogProps): ReactNode {
-  const { columnWidth, insets, gap, roomy, wide } = useViewport();
+  const { columnWidth, insets, gap, roomy, height } = useViewport();
   const outside = usePress(onClose);
   // Leaves a strip above and below the card in which a tap closes it.
-  const strip = roomy ? space.xxl : wide ? space.xs : space.md;
+  const strip = roomy ? space.xxl : height < SHORT_WINDOW ? space.xs : space.md;
   const margins = {
     paddingTop: insets.top + strip,
     paddingBottom: insets.bottom + strip,

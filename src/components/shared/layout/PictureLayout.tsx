@@ -26,9 +26,9 @@ export function PictureLayout({
   scrollRef,
   children,
 }: PictureLayoutProps): ReactNode {
-  const { wide, gap, panelWidth } = useViewport();
+  const { wide, gap, gutter, panelWidth } = useViewport();
   return (
-    <View style={[styles.fill, wide && styles.row, { gap }]}>
+    <View style={[styles.fill, wide && styles.row, { gap: wide ? gutter : gap }]}>
       <Scroller ref={scrollRef} style={styles.picture}>
         {tabs}
         {!wide && choices}
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   picture: { flex: 1, minHeight: 2 * TARGET },
-  panel: { flexShrink: 1 },
+  panel: { flexShrink: 1, justifyContent: 'space-between' },
   choices: { flexGrow: 0, flexShrink: 1000, minHeight: TARGET },
 });

@@ -21,15 +21,11 @@ interface AnswerLinesProps {
 const GOALS: Goal[] = ['gcf', 'lcm'];
 
 export function AnswerLines({ answers, shown, rules }: AnswerLinesProps): ReactNode {
-  const { roomy, gap, wide } = useViewport();
+  const { roomy, gap } = useViewport();
   const lines = GOALS.flatMap((goal) => (answers[goal] ? [{ goal, text: answers[goal] }] : []));
   const live = useAnnouncement(shown ? lines.map(({ text }) => text).join('. ') : undefined);
   return (
-    <Card
-      role="alert"
-      {...live}
-      style={[styles.card, { padding: gap }, wide && styles.grow, !shown && styles.awaited]}
-    >
+    <Card role="alert" {...live} style={[styles.card, { padding: gap }, !shown && styles.awaited]}>
       {lines.map(({ goal, text }) => (
         <Fragment key={goal}>
           {rules && (
@@ -53,6 +49,6 @@ export function AnswerLines({ answers, shown, rules }: AnswerLinesProps): ReactN
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', gap: 2, backgroundColor: palette.tint },
-  grow: { flexGrow: 1 },
+
   awaited: { opacity: 0 },
 });

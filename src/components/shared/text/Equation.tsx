@@ -12,14 +12,14 @@ interface EquationProps extends AppTextProps {
 
 /** Lexend's widths, in ems: a space, and a generous average for digits, signs and letters. */
 const SPACE_WIDTH = 0.31;
-const GLYPH_WIDTH = 0.61;
+const GLYPH_WIDTH = 0.6;
 
 /** A sum on one line of its panel, made smaller if need be. `children` may colour its `text`. */
 export function Equation({ text, size, children = text, ...rest }: EquationProps): ReactNode {
   const { panelWidth, zoom } = useViewport();
   const spaces = text.split(' ').length - 1;
   const ems = spaces * SPACE_WIDTH + (text.length - spaces) * GLYPH_WIDTH;
-  const fitting = Math.floor((panelWidth - space.lg) / ems);
+  const fitting = Math.floor((panelWidth - space.md) / ems);
   const fontSize = Math.min(textSize[size] * zoom, fitting);
   return (
     <AppText

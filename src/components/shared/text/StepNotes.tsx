@@ -44,21 +44,28 @@ export function StepNotes({
 
 /** The sizes of the sum and of the reason, by the room that a note has. */
 function noteSizes(width: number, height: number): [TextSize, TextSize] {
-  if (width >= 200 && height >= 62) return ['lg', 'md'];
-  return width >= 130 && height >= 52 ? ['md', 'sm'] : ['sm', 'xs'];
+  if (width >= 150 && height >= (width >= 200 ? 62 : 84)) return ['lg', 'md'];
+  return width >= 120 && height >= 52 ? ['md', 'sm'] : ['sm', 'xs'];
 }
 
 /** In a shorter row the reason stands alone, since the picture shows the sum. */
-const TWO_LINES = 32;
+const TWO_LINES = 34;
 
-const BOX_HEIGHT = 160;
+/** A long note may borrow from its neighbours' rows. */
+const BOX_GROWTH = 1.5;
 
 function Note(props: StepNote & NotePlace & { middle: number; fresh: boolean }): ReactNode {
   const { sum, reason, middle, fresh, width, height, underneath } = props;
   const { zoom } = useViewport();
   const [sumSize, reasonSize] = noteSizes(width / zoom, (sum ? height : height + 20) / zoom);
   return (
-    <Appear animate={fresh} style={[styles.note, { width, top: middle - BOX_HEIGHT / 2 }]}>
+    <Appear
+      animate={fresh}
+      style={[
+        styles.note,
+        { width, height: BOX_GROWTH * height, top: middle - (BOX_GROWTH * height) / 2 },
+      ]}
+    >
       {sum && (height >= TWO_LINES || !reason) && (
         <AppText testID="split-sum" bold size={sumSize} centered={underneath} {...FIXED_SIZE}>
           {keepSumsWhole(sum)}
@@ -83,7 +90,7 @@ const styles = StyleSheet.create({
   note: {
     position: 'absolute',
     right: 0,
-    height: BOX_HEIGHT,
+
     paddingLeft: space.xs,
     justifyContent: 'center',
     pointerEvents: 'none',

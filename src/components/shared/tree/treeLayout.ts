@@ -1,4 +1,4 @@
-import { type FactorNode, factorTree, splitCount } from '@/services/numbers/factorTree';
+import { type FactorNode, factorTree, parentsOf, splitCount } from '@/services/numbers/factorTree';
 import { countFrom } from '@/services/numbers/range';
 
 import type { Point, Size } from '../shapes/geometry';
@@ -6,12 +6,14 @@ import type { NotesLayout } from '../text/StepNotes';
 
 // All in cell radii.
 export const GLOW_RADIUS = 1.28;
-const MARGIN = 2 * GLOW_RADIUS;
+const MARGIN = 2 * GLOW_RADIUS + 0.2;
 const TIGHTEST_GAP = 2.7;
 const WIDEST_GAP = 4.2;
 const USUAL_ROW = 2.55;
 const TIGHTEST_ROW = 2.05;
 const WIDEST_ROW = 4.2;
+
+const LONE_SPLIT_GROWTH = 1.4;
 
 /** Just holds two digits at the smallest text size. */
 const SMALLEST_RADIUS = 11.5;
@@ -83,10 +85,21 @@ export function layOutPlannedTree(
   return { radius, keyframes: countFrom(0, splits).map(() => places) };
 }
 
+/**
+ * The child's tree is laid out afresh for each split. Its cells are sized for the deepest and the
+ * widest that it could become, so that they only glide, and never change size.
+ */
+export function layOutGrowingTree(tree: FactorNode, room: Size, largest: number): TreeLayout {
+  const most = splitCount(tree.value);
+  const radius = cellRadius(most, most, room, most > 1 ? largest : LONE_SPLIT_GROWTH * largest);
+  const keyframes = countFrom(0, parentsOf(tree).length).map((splits) =>
+    layOutTree(tree, splits, room, radius)
+  );
+  return { radius, keyframes };
+}
+
 /** A deep tree needs the width itself, and its reasons are short: its numbers are mostly even. */
 const notesShare = (splits: number): number => (splits > 3 ? 0.38 : 0.47);
-
-const LONE_SPLIT_GROWTH = 1.4;
 
 /** Notes stand beside their splits. A lone split is drawn large, with its note underneath. */
 export function layOutNotedTree(n: number, room: Size, largest: number): TreeLayout {

@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExponentLine } from '@/components/factorization/ExponentLine';
+import { PowerBraces } from '@/components/factorization/PowerBraces';
+import { ProductRow, type Term } from '@/components/factorization/ProductRow';
+import { Appear } from '@/components/shared/shapes/Appear';
+import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
+import { useViewport } from '@/hooks/useViewport';
+import type { Practice } from '@/services/activities/practice';
+import { writeStart } from '@/services/activities/practiceText';
+import { factorTree, leavesOf } from '@/services/numbers/factorTree';
+import { primeFactors } from '@/services/numbers/primes';
+import { palette, space, timings } from '@/theme';
+
+import { AppsWorking } from './AppsWorking';
+
+/** The child's primes slide into order, above the app's, and both gather into the exponent form. */
+export function SamePrimes({ practice: { tree, method } }: { practice: Practice }): ReactNode {
+  const { wide, roomy } = useViewport();
+  const n = tree.value;
+  const found = leavesOf(tree).map(({ value }, from): Term => ({ value, look: 'prime', from }));
+  const sorted = [...found].sort((a, b) => a.value - b.value || Number(a.from) - Number(b.from));
+  const inOrder = sorted.every(({ from }, place) => from === place);
+  const sortedAt = timings.beforeGather + (inOrder ? 0 : timings.gather);
+  return (
+    <>
+      {wide && roomy && <AppsWorking n={n} method={method} />}
+      <View style={styles.routes}>
+        <Route name="Your way" start={writeStart(tree, method)}>
+          <ProductRow testID="your-primes" n={n} bare terms={sorted} />
+        </Route>
+        <Appear animate delay={sortedAt}>
+          <Route name="App’s way" start={writeStart(factorTree(n), method)}>
+            <ProductRow
+              testID="app-primes"
+              n={n}
+              bare
+              terms={primeFactors(n).map((value) => ({ value, look: 'prime' }))}
+            />
+          </Route>
+        </Appear>
+        <PowerBraces n={n} shown delay={sortedAt + timings.appear} />
+      </View>
+      <Appear animate delay={sortedAt + 2 * timings.appear}>
+        <ExponentLine n={n} found={found.length} />
+      </Appear>
+    </>
+  );
+}
+
+function Route({
+  name,
+  start,
+  children,
+}: PropsWithChildren<{ name: string; start: string }>): ReactNode {
+  const { roomy } = useViewport();
+  return (
+    <View style={[styles.route, roomy && styles.apart]}>
+      <View accessible>
+        <AppText size="xs" color={palette.muted} style={styles.words} {...FIXED_SIZE}>
+          {name}
+        </AppText>
+        <AppText
+          size={roomy ? 'md' : 'sm'}
+          bold
+          style={[styles.words, styles.start]}
+          {...FIXED_SIZE}
+        >
+          {start}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  routes: { alignItems: 'flex-end' },
+  route: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  apart: { gap: space.sm, paddingTop: 2 },
+  words: { textAlign: 'right' },
+  start: { marginTop: -3 },
+});
