@@ -1,4 +1,9 @@
-module.exports = {
-  // Nothing is memoized by hand, so a component that React Compiler cannot handle fails the build.
-  presets: [['babel-preset-expo', { 'react-compiler': { panicThreshold: 'all_errors' } }]],
+const path = require('node:path');
+
+const compiler = {
+  sources: [path.join(__dirname, 'src'), path.join(__dirname, 'App.tsx')],
+  // Nothing is memoized by hand, so a component that the compiler cannot handle fails the build.
+  panicThreshold: 'all_errors',
 };
+
+module.exports = { presets: [['babel-preset-expo', { 'react-compiler': compiler }]] };

@@ -1,6 +1,13 @@
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The tests run what React Compiler makes of the source, as the app does.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/src/__tests__/**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/release/'],
   modulePathIgnorePatterns: ['<rootDir>/.cache'],

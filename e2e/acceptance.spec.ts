@@ -24,7 +24,7 @@ test('3. Chart to factorization', async ({ child }) => {
   await expect(child.el('result')).toHaveText('72 = 2³ × 3²');
   await expect.poll(() => child.values('node-prime')).toEqual([2, 2, 2, 3, 3]);
   await child.tap('tab-division');
-  expect(await child.values('ladder-divisor')).toEqual([2, 2, 2, 3, 3]);
+  await expect.poll(() => child.values('ladder-divisor')).toEqual([2, 2, 2, 3, 3]);
   expect(await child.values('ladder-bottom')).toEqual([1]);
 });
 
@@ -41,8 +41,10 @@ test('5. Wrong drop', async ({ child }) => {
   const home = await child.center(`tile-${wrong}`);
   await child.drag(`tile-${wrong}`, 'drop-circle');
   await expect(child.el('mistakes')).toHaveText('Mistakes: 1');
-  await expect(child.el('message')).toHaveText(new RegExp(`^${wrong} = .*, so it is composite.$`));
-  await expect.poll(() => child.center(`tile-${wrong}`)).toEqual(home);
+  await expect(child.el('message')).toHaveText(
+    new RegExp(`^${wrong}\\s=\\s.*, so it is composite.$`)
+  );
+  await expect.poll(() => child.center(`face-tile-${wrong}`)).toEqual(home);
 });
 
 test('6. Finishing a round', async ({ child }) => {

@@ -26,7 +26,7 @@ for (const [part, walk] of Object.entries(TOUR)) {
   });
 }
 
-test('the keyboard alone reaches a factorization, wins a round and finishes Guided', async ({
+test('the keyboard alone runs the dots, the sieve and Your turn, wins a round and finishes Guided', async ({
   child,
   page,
 }) => {
@@ -42,8 +42,15 @@ test('the keyboard alone reaches a factorization, wins a round and finishes Guid
     }
   }
 
-  await key('home-chart', 'view-composites', 'cell-12', 'skip', 'tab-division');
-  expect(await child.values('ladder-divisor')).toEqual([2, 2, 3]);
+  await key('home-chart', 'cell-29', 'next-pair');
+  await expect(child.el('message')).toContainText('Rows of 3 leave 2 over');
+  await key('sieve', 'sieve-next');
+  await expect(child.el('cell-4')).toHaveAccessibleName('4, crossed out');
+
+  await key('view-composites', 'cell-36', 'your-turn', 'key-6', 'node-open', 'key-3');
+  await expect(child.el('so-far')).toHaveAccessibleName('36 equals 6 times 3 times 2');
+  await key('key-2', 'another-way', 'watch', 'tab-division');
+  await expect.poll(() => child.values('ladder-divisor')).toEqual([2, 2, 3, 3]);
 
   await key('back', 'back', 'home-pickComposites');
   const { composites } = await child.tiles();

@@ -2,7 +2,8 @@ import { heldBytes } from './support/memory';
 import { expect, test } from './support/test';
 
 const VISITS = [
-  ['home-chart', 'view-mult3', 'view-composites', 'cell-72', 'step-forward', 'back', 'back'],
+  ['home-chart', 'view-primes', 'cell-97', 'sieve', 'sieve-next', 'view-composites'],
+  ['cell-72', 'step-forward', 'your-turn', 'key-6', 'back', 'back'],
   ['home-pickComposites', 'back'],
   ['home-gcfLesson', 'pick-a', 'choose-64', 'tab-primes', 'step-forward', 'back'],
   ['home-guided', 'start', 'back'],

@@ -58,6 +58,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   const random = seeded(SEED);
   const pick = (items) => items[Math.floor(random() * items.length)];
   const visited = new Set();
+  const met = new Set();
   const heap = [];
   let controls = [];
   let done = 0;
@@ -91,6 +92,10 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
       for (const field of ['a', 'b', 'label']) await child.el(`pair-${field}`).fill(pick(TYPED));
       await page.keyboard.press('Enter');
     } else if (has('next') || has('start')) await child.hold(control(/^(next|start)$/), 0);
+    else if (has('sieve') || has('sieve-next')) await child.hold(control(/^sieve/), 0);
+    else if (has('your-turn')) await child.hold(control(/^your-turn$/), 0);
+    else if (has('key-2')) await child.hold(control(/^key-(2|3|prime)$/), 0);
+    else if (has('cell-1')) await child.hold(control(/^(cell-|view-composites)/), 0);
     else if (has('node-composite')) await child.el('node-composite').last().press('Enter');
     else await child.drag(...move());
   }
@@ -104,6 +109,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
         for (let taps = 0; taps < 3; taps++) await child.hold(point, 0);
       },
     ],
+    [4, () => child.doubleTap(control(), pick([40, 150]))],
     [3, () => child.hold(anywhere(), 0)],
     [26, makeHeadway],
     [8, () => child.carry([move()], 2).then(() => child.lift())],
@@ -150,6 +156,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
     }).toPass({ timeout: 10_000, intervals: [20] });
     controls = view.reachable;
     visited.add(view.screen);
+    for (const { id } of controls) met.add(id);
     expect(controls.map(({ id }) => id)).not.toContain('notice-dismiss');
     expect(has('mishap-home'), 'a screen failed to draw').toBe(false);
 
@@ -177,6 +184,9 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   await expect(child.el('notice')).toHaveCount(0);
   if (ACTIONS >= 2000) expect(visited.size, 'screens reached').toBe(10);
   if (LONG_RUN) {
+    expect([...met]).toEqual(
+      expect.arrayContaining(['next-pair', 'sieve-next', 'undo', 'next-number'])
+    );
     console.table(heap, ['done', 'bytes']);
     expect(heap.at(-1).loadedAt, 'no reload hid a leak').toBe(heap[0].loadedAt);
     // One snapshot can be 0.1 MB off, so each end is the median of three.

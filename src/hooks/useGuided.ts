@@ -1,8 +1,8 @@
 import { useLayoutEffect, useState } from 'react';
 
 import { explainCellHold, explainLeafDrop } from '@/services/activities/activityText';
-import { type GuidedState, judgeLeaf } from '@/services/activities/guided';
-import type { FactorNode } from '@/services/numbers/factorTree';
+import { type GuidedState, judgeLeaf, treeInHand } from '@/services/activities/guided';
+import { cellsOf } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Region } from '@/services/numbers/sharedPrimes';
 import { useStore } from '@/store';
@@ -14,7 +14,7 @@ export interface Guided {
   state: GuidedState | null;
   feedback: string;
   start: (pair: NumberPair) => void;
-  hold: (cell: FactorNode) => void;
+  hold: (id: number) => void;
   drop: (index: number, region: Region) => void;
   next: () => void;
 }
@@ -48,9 +48,11 @@ export function useGuided(): Guided {
       store().startGuided(a, b);
       attempt.begin();
     },
-    hold: (cell) => {
-      setFeedback(explainCellHold(cell));
-      store().splitGuidedCell(cell.id);
+    hold: (id) => {
+      const { guided, splitGuidedCell } = store();
+      if (!guided) return;
+      setFeedback(explainCellHold(cellsOf(treeInHand(guided))[id]));
+      splitGuidedCell(id);
     },
     drop: (index, region) => {
       // Read from the store, because two fingers can drop between one render and the next.

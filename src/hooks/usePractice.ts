@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   beginPractice,
@@ -45,18 +46,22 @@ export function usePractice(n: number): YourTurnState {
   const practice = workings[method];
   const update = (next: Practice): void => setWorkings({ ...workings, [next.method]: next });
 
+  // The keys keep one handler each, so that a press does not redraw them all.
+  const press = useLatestCallback((key: PracticeKey) => {
+    const next = pressKey(practice, key);
+    if (next.answer) play(next.answer.verdict);
+    update(next);
+  });
+  const undo = useLatestCallback(() => update(undoSplit(practice)));
+
   return {
     active,
     practice,
     actions: {
       chooseMethod: setMethod,
-      press: (key) => {
-        const next = pressKey(practice, key);
-        if (next.answer) play(next.answer.verdict);
-        update(next);
-      },
+      press,
       choose: (id) => update(chooseCell(practice, id)),
-      undo: () => update(undoSplit(practice)),
+      undo,
       restart: () => update(beginPractice(n, method)),
     },
     start: (on) => {

@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { afterPaint } from '@/hooks/afterPaint';
 import { ErrorScreen } from '@/screens/ErrorScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { noteShift } from '@/services/input/tapGuard';
@@ -21,6 +22,8 @@ const lesson = (): ComponentType => require('@/screens/LessonScreen').LessonScre
 
 /** Every screen but Home runs its code on first use. */
 export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
+  // Every activity animates, so that is made ready while the child is still choosing a tile.
+  useEffect(() => afterPaint(() => require('@/components/shared/shapes/AnimatedPath')), []);
   return (
     <NavigationContainer
       linking={linking}

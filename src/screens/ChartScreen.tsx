@@ -37,6 +37,7 @@ export function ChartScreen(): ReactNode {
       >
         <ChartCaption
           caption={caption}
+          tapped={tapped !== null}
           nextID={sieving ? 'sieve-next' : 'next-pair'}
           onNext={next}
         />

@@ -19,7 +19,7 @@ export const palette = {
   primeGlow: '#BBF7D0',
   composite: '#6D28D9',
   compositeTint: '#EDE9FE',
-  compositeWash: '#DDD6FE',
+
   crossedOut: '#A78BFA',
   neither: '#5F6672',
   neitherTint: '#C5C8CE',
@@ -28,3 +28,9 @@ export const palette = {
   starEdge: '#B45309',
   caution: '#9A3412',
 } as const;
+
+/**
+ * How strongly a drawing tints what is under it, where text stands on top. Some browsers darken
+ * cards and lighten text whatever the page asks, but leave a drawing's colours alone.
+ */
+export const tintOpacity = { light: 0.1, medium: 0.2, strong: 0.36 } as const;

@@ -1,35 +1,114 @@
-import { zoneAt } from '@/components/drag/zones';
-import { sweptPath } from '@/components/grid/gridShapes';
+import { dotCenter, layOutDots } from '@/components/chart/dotsLayout';
+import { drawDots, frameAt, heapOf } from '@/components/chart/dotsMotion';
+import { layOutPlacing } from '@/components/guided/placingLayout';
 import { layOutVenn, ZONE_OF } from '@/components/guided/vennLayout';
-import { poseAt, SNAP, waistPath } from '@/components/tree/divisionShapes';
-import { layOutTree } from '@/components/tree/treeLayout';
+import { zoneAt } from '@/components/shared/drag/zones';
+import { sweptShare } from '@/components/shared/grid/gridShapes';
+import { membranePath, SNAP } from '@/components/shared/tree/divisionShapes';
+import { layOutGrowingTree, leastTreeHeight } from '@/components/shared/tree/treeLayout';
+import { treeAt } from '@/components/shared/tree/treeMotion';
+import { layOutSorting } from '@/components/sorting/sortingLayout';
+import { beginPractice, pressKey } from '@/services/activities/practice';
+import { parentsOf } from '@/services/numbers/factorTree';
+import { tapCaptions } from '@/services/teaching/chartText';
+import { CHART_VIEWS } from '@/services/teaching/chartViews';
 import { palette } from '@/theme';
 
-import { upTo } from '../../../e2e/support/maths';
+import { composite, primesOf, upTo } from '../../../e2e/support/maths';
+import { everyWorking } from '../support/workings';
 
-test('a dividing cell starts on its parent, has a waist until it snaps, and ends in place', () => {
-  const { splits, radius } = layOutTree(5, { width: 144, height: 228 }, 34);
-  for (const places of splits) {
-    expect(poseAt(places, radius, 0)).toEqual({ ...places.parent, reach: 0 });
-    const end = poseAt(places, radius, 1);
-    expect(end.x - end.reach).toBeCloseTo(places.prime.x);
-    expect(end.x + end.reach).toBeCloseTo(places.rest.x);
-    for (const percent of upTo(100, 5)) {
-      const path = waistPath(poseAt(places, radius, percent / 100), radius);
-      expect(path).not.toMatch(/NaN|Infinity|A-/);
-      expect(path.includes('A')).toBe(percent / 100 < SNAP);
+const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** The circles that leave their room or overlap another. */
+const misplaced = (centers, radius, { width, height }) =>
+  centers.filter(
+    (at, index) =>
+      !(Math.min(at.x, at.y, width - at.x, height - at.y) >= radius - 0.01) ||
+      centers.slice(0, index).some((other) => apart(at, other) < 2 * radius - 0.01)
+  );
+
+test('every tree that the keys can build fits the smallest phones, with room for its numbers', () => {
+  for (const n of upTo(100).filter(composite)) {
+    const rooms = [
+      { width: 296, height: 215 },
+      { width: 240, height: leastTreeHeight(primesOf(n).length - 1) },
+    ];
+    for (const { tree } of everyWorking(n, 'tree')) {
+      for (const room of rooms) {
+        const { radius, keyframes } = layOutGrowingTree(tree, room, 34);
+        expect([n, misplaced(keyframes.at(-1), radius, room), radius > 11]).toEqual([n, [], true]);
+      }
     }
   }
 });
 
-test('the sweep reaches circles in counting order and ends with all at full size', () => {
-  const radii = (progress) =>
-    [...sweptPath(upTo(100), 30, 14, progress).matchAll(/M[^aM]+a([\d.]+)/g)].map(([, r]) => +r);
-  expect(radii(0)).toEqual([]);
-  expect(radii(0.5).length).toBeLessThan(70);
-  expect(radii(0.5)).toEqual(radii(0.5).sort((a, b) => b - a));
-  expect(radii(1)).toEqual(Array(100).fill(14));
+test('cells glide and never jump, and each split has a waist until it snaps', () => {
+  const { tree } = [8, 2, 2, 3, 2].reduce(pressKey, beginPractice(96, 'tree'));
+  const motion = {
+    ...layOutGrowingTree(tree, { width: 296, height: 215 }, 34),
+    parents: parentsOf(tree).map(({ id }) => id),
+  };
+  let before = treeAt(motion, 0);
+  for (const percent of upTo(500)) {
+    const now = treeAt(motion, percent / 100);
+    now.cells.forEach((cell, id) => {
+      const from = before.cells[id] ?? before.cells[motion.parents[now.division.split]];
+      expect(apart(cell, from)).toBeLessThan(4);
+    });
+    if (percent % 100 === 0) expect(now.cells).toEqual(motion.keyframes[percent / 100]);
+    else if (percent % 100 >= 5) {
+      const path = membranePath(now.division, motion.radius);
+      expect(path).not.toMatch(/NaN|Infinity|A-/);
+      if (percent % 100 !== 100 * SNAP)
+        expect(path.includes('A')).toBe((percent % 100) / 100 < SNAP);
+    }
+    before = now;
+  }
 });
+
+test('for every number on every view, its dots are all drawn, apart and in their room', () => {
+  const room = { width: 300, height: 70 };
+  for (const view of CHART_VIEWS) {
+    for (const { dots } of upTo(100).flatMap((n) => tapCaptions(n, view))) {
+      const to = layOutDots(dots, room, 40);
+      const move = { from: heapOf(to, room), to };
+      const { inRows, leftOver } = drawDots(frameAt(move, 1), dots.perRow);
+      const left = dots.count % dots.perRow;
+      expect([inRows, leftOver].map(({ d }) => d.split('M').length - 2)).toEqual([
+        dots.count - left,
+        left,
+      ]);
+      expect(misplaced(frameAt(move, 1).centers, inRows.strokeWidth / 2, room)).toEqual([]);
+      if (dots.rectangle)
+        expect(dotCenter(to, dots.count - dots.perRow).x).toBe(dotCenter(to, 0).x);
+    }
+  }
+});
+
+test('a sweep reaches the numbers in counting order, and finishes them all', () => {
+  const shares = (progress) => upTo(100).map((n) => sweptShare(n, progress));
+  expect([new Set(shares(0)), new Set(shares(1))]).toEqual([new Set([0]), new Set([1])]);
+  expect(shares(0.5)).toEqual(shares(0.5).sort((a, b) => b - a));
+  expect([shares(0.5)[0], shares(0.5)[99]]).toEqual([1, 0]);
+});
+
+test.each([
+  [360, 8],
+  [411, 16],
+])(
+  'on a phone %i wide, no piece rests in the 30 at each edge that Android takes for Back',
+  (window, gutter) => {
+    const room = { width: window - 2 * gutter, height: 560 };
+    const { homes, tileSize } = layOutSorting(room, 6);
+    const placing = layOutPlacing([64, 96], room, 48);
+    const edges = [
+      ...homes.map(({ x }) => [x, tileSize]),
+      ...placing.homes.map(({ x }) => [x, placing.leafSize]),
+    ].map(([x, size]) => gutter + Math.min(x, room.width - x) - size / 2);
+    expect(Math.min(...edges)).toBeGreaterThanOrEqual(30);
+    expect(Math.min(tileSize, placing.leafSize)).toBeGreaterThanOrEqual(48);
+  }
+);
 
 test('the middle of each region of the diagram is in that region, and a corner is in none', () => {
   const { circles, middles } = layOutVenn({ width: 304, height: 220 });
@@ -47,6 +126,8 @@ test.each([
   ['ink', 'neitherTint'],
   ['ink', 'wash'],
   ['ink', 'tint'],
+
+  ['ink', 'crossedOut'],
   ['composite', 'compositeTint'],
   ['prime', 'background'],
   ['neither', 'surface'],

@@ -1,14 +1,20 @@
 import * as fc from 'fast-check';
 
-import { explainLeafDrop, guidedAnswers } from '@/services/activities/activityText';
+import { explainLeafDrop, guidedAnswers, guidedRules } from '@/services/activities/activityText';
 import { askGateQuestion, opensGate } from '@/services/activities/gate';
 import {
   advance,
   beginGuided,
   canAdvance,
   dropLeaf,
-  splitCell,
+  splitHeldCell,
 } from '@/services/activities/guided';
+import {
+  OPENING_VISIT,
+  pairCounts,
+  withNewPair,
+  workedOn,
+} from '@/services/activities/lessonVisit';
 import { dealRound, dropTile } from '@/services/activities/sortingRound';
 import { startStopwatch } from '@/services/activities/stopwatch';
 import { suggestPair } from '@/services/activities/suggestPair';
@@ -46,6 +52,15 @@ describe('a sorting round', () => {
     expect([...targetCounts].sort()).toEqual([4, 5, 6]);
   });
 
+  test('is shuffled, so that no place gives a tile away', () => {
+    const random = seeded(5);
+    const rounds = upTo(400).map(() => dealRound('prime', random).tiles);
+    for (const place of upTo(11, 0)) {
+      const share = rounds.filter((tiles) => tiles[place].target).length / rounds.length;
+      expect(Math.abs(share - 5 / 12)).toBeLessThan(0.1);
+    }
+  });
+
   test('counts each wrong drop and each right tile once, and nothing after the win', () => {
     const drops = fc.array(fc.nat(12), { maxLength: 60, size: 'max' });
     fc.assert(
@@ -77,11 +92,10 @@ describe('a sorting round', () => {
 describe('the guided exercise', () => {
   function atDiagram(a, b) {
     let state = beginGuided(a, b);
-    for (let n of [a, b]) {
-      for (const factor of primesOf(n).slice(0, -1)) {
-        if (advance(state) !== state) throw new Error(`Next worked while ${n} was composite`);
-        state = splitCell(state, n);
-        n /= factor;
+    for (const n of [a, b]) {
+      for (const split of upTo(primesOf(n).length - 2, 0)) {
+        if (advance(state) !== state) throw new Error(`Next worked before ${n} had split`);
+        state = splitHeldCell(state, 2 * split);
       }
       state = advance(state);
     }
@@ -124,21 +138,62 @@ describe('the guided exercise', () => {
     expect(faults).toEqual([]);
   });
 
-  test('each wrong drop says why', () => {
-    const start = atDiagram(12, 18);
-    const why = (state, index, region) => explainLeafDrop(state, state.placements[index], region);
-    expect(why(start, 0, 'right')).toBe('This 2 came from 12, so it cannot go on the side of 18.');
-    expect(why(start, 2, 'left')).toBe('18 has a 3 to pair it with, so it goes in Shared.');
-    expect(why(dropLeaf(start, 0, 'shared'), 1, 'shared')).toBe(
-      '18 has no spare 2 to pair it with, so it belongs only to 12.'
+  test.each([
+    [[12, 18], [], [0, 'right'], 'This 2 came from 12, so it cannot go in “Only 18”.'],
+    [[12, 18], [], [3, 'right'], '12 has a 2 to pair it with, so it goes in “Shared”.'],
+    [
+      [12, 18],
+      [[0, 'shared']],
+      [1, 'shared'],
+      'Every 2 of 18 is in a pair already, so this 2 goes in “Only 12”.',
+    ],
+    [[72, 36], [], [0, 'left'], 'Yes! 72 has more 2s than 36 has, so this 2 goes in “Only 72”.'],
+    [[4, 9], [], [2, 'right'], 'Yes! 4 has no 3, so this 3 goes in “Only 9”.'],
+    [[4, 9], [], [0, 'shared'], '9 has no 2, so this 2 goes in “Only 4”.'],
+    [
+      [22, 33],
+      [],
+      [1, 'shared'],
+      'Yes! Both numbers have an 11. That pair counts once, so we keep one 11.',
+    ],
+    [[6, 6], [], [0, 'left'], 'Both numbers are 6, so every prime goes in “Shared”.'],
+  ])('for %j, after %j, the drop %j is told: %s', (pair, earlier, drop, line) => {
+    const state = earlier.reduce((now, move) => dropLeaf(now, ...move), atDiagram(...pair));
+    expect(explainLeafDrop(state, ...drop)).toBe(line);
+  });
+
+  test('the GCF’s rule fits what is shared', () => {
+    const none = atDiagram(12, 18);
+    const one = dropLeaf(none, 0, 'shared');
+    expect([none, one, dropLeaf(one, 2, 'shared')].map((state) => guidedRules(state).gcf)).toEqual(
+      ['“Shared” is empty.', 'take the prime in “Shared”.', 'multiply the primes in “Shared”.'].map(
+        (rule) => `Greatest common factor: ${rule}`
+      )
     );
   });
 
   test('only the composite leaf splits, and primes are not offered', () => {
-    const state = splitCell(beginGuided(12, 18), 12);
-    for (const value of [12, 2, 18]) expect(splitCell(state, value)).toBe(state);
+    const state = splitHeldCell(beginGuided(12, 18), 0);
+    for (const id of [0, 1, 4]) expect(splitHeldCell(state, id)).toBe(state);
+    expect(dropLeaf(state, 0, 'shared')).toBe(state);
     expect(() => beginGuided(7, 12)).toThrow('needs two composites');
   });
+});
+
+test('a lesson’s pair counts unless it only stood between changing one number and the other', () => {
+  const answered = (visit) => ({ ...visit, answered: true });
+  expect(pairCounts(answered(OPENING_VISIT))).toBe(false);
+  const halfway = answered(withNewPair(OPENING_VISIT, [4, 18], 0));
+  expect([1, 0, undefined].map((changed) => pairCounts(halfway, changed))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+  expect(pairCounts(workedOn(halfway), 1)).toBe(true);
+  const whole = withNewPair(halfway, [4, 6], 1);
+  expect([pairCounts(whole), pairCounts(answered(whole), 0)]).toEqual([false, true]);
+  expect(pairCounts(answered(withNewPair(answered(whole), [6, 4])))).toBe(false);
+  expect(pairCounts(answered(withNewPair(answered(whole), [4, 18])))).toBe(true);
 });
 
 test('"Pick for me" gives a new pair that shares a prime and has short rows', () => {

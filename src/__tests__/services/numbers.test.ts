@@ -1,8 +1,8 @@
-import { factorTree, nextToSplit, openSplits, splitCount } from '@/services/numbers/factorTree';
+import { factorTree, nextToSplit, splitCount, splitsOf } from '@/services/numbers/factorTree';
 import { gcf, ladderOf, lcm, leftColumn } from '@/services/numbers/ladder';
 import { writeDuration } from '@/services/numbers/notation';
+import { readDigits, readFactorable } from '@/services/numbers/parse';
 import { factorsOf, isComposite, isPrime, kindOf, primeFactors } from '@/services/numbers/primes';
-import { readFactorable } from '@/services/numbers/range';
 
 import { composite, divisors, prime, primesOf, upTo } from '../../../e2e/support/maths';
 import published from '../fixtures/published-examples.json';
@@ -18,8 +18,8 @@ test('every number from 1 to 100 agrees with brute force', () => {
 
 test('the tree and the ladder find the same primes, and the ladder ends at 1', () => {
   for (const n of upTo(100, 2)) {
-    const splits = openSplits(factorTree(n));
-    const leaves = [...splits.map((split) => split.prime), splits.at(-1)?.rest ?? n];
+    const splits = splitsOf(factorTree(n));
+    const leaves = [...splits.map((split) => split.factor), splits.at(-1)?.rest ?? n];
     expect(leaves).toEqual(primesOf(n));
     expect(splitCount(n)).toBe(splits.length);
     expect(leftColumn(ladderOf([n]))).toEqual(primesOf(n));
@@ -28,12 +28,12 @@ test('the tree and the ladder find the same primes, and the ladder ends at 1', (
 });
 
 test('a tree opens one composite at a time', () => {
-  expect(upTo(4, 0).map((opened) => nextToSplit(factorTree(72, opened)))).toEqual([
+  expect(upTo(4, 0).map((opened) => nextToSplit(factorTree(72, opened))?.value)).toEqual([
     72,
     36,
     18,
     9,
-    null,
+    undefined,
   ]);
 });
 
@@ -49,14 +49,27 @@ test.each([0, -4, 101, 2.5, NaN, Infinity])('%p is refused, and the error names 
   }
 });
 
-test.each(['20', ' 20 ', '020', '\t20\n', '\u00a020', '２０'])('%p is read as 20', (typed) => {
-  expect(readFactorable(typed)).toBe(20);
-});
+test.each(['20', ' 20 ', '020', '\t20\n', '\u00a020', '２０', '٢٠', '\u200f۲۰', '२०', '২০', '2٠'])(
+  '%p is read as 20',
+  (typed) => {
+    expect(readFactorable(typed)).toBe(20);
+  }
+);
 
 test.each(['', ' ', '1', '101', '2.5', '-4', '1e1', '0x10', '2 0', '2²', 'ten', '9'.repeat(400)])(
   'bad number %# is not read',
   (typed) => expect(readFactorable(typed)).toBeNull()
 );
+
+test('every script’s decimal digits are the same number', () => {
+  const scripts = Intl.supportedValuesOf('numberingSystem').filter((name) => name !== 'hanidec');
+  expect(scripts.length).toBeGreaterThan(40);
+  for (const numberingSystem of scripts) {
+    const typed = (1234567890).toLocaleString('en', { numberingSystem, useGrouping: false });
+    expect([numberingSystem, readDigits(typed)]).toEqual([numberingSystem, 1234567890]);
+  }
+  expect(readDigits(' ')).toBeNull();
+});
 
 test('durations are written in minutes and seconds', () => {
   expect([0, 59, 60, 132].map(writeDuration)).toEqual(['0 s', '59 s', '1 min 0 s', '2 min 12 s']);

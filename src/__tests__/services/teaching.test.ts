@@ -1,47 +1,20 @@
-import { splitOf } from '@/services/numbers/factorTree';
 import { listMultiples } from '@/services/numbers/multiples';
-import { circleLabel, tapCaption, viewCaption } from '@/services/teaching/chartText';
-import { CHART_VIEWS, numbersInView } from '@/services/teaching/chartViews';
-import { factorMoment } from '@/services/teaching/factorStory';
-import { otherFirstSplit, splitReason, writeFactorization } from '@/services/teaching/factorText';
-import { autoPace, workOut } from '@/services/teaching/lessonSteps';
-
+import { keepSumsWhole } from '@/services/numbers/notation';
+import { storyLength, storyLine } from '@/services/teaching/factorStory';
 import {
-  composite,
-  divisors,
-  greatestShared,
-  leastShared,
-  prime,
-  upTo,
-} from '../../../e2e/support/maths';
+  explainKind,
+  speakFactorization,
+  splitReason,
+  writeFactorization,
+} from '@/services/teaching/factorText';
+import { METHODS as PLANS } from '@/services/teaching/lessons';
+import { autoPace } from '@/services/teaching/lessonSteps';
+
+import { composite, greatestShared, leastShared, primesOf, upTo } from '../../../e2e/support/maths';
 import published from '../fixtures/published-examples.json';
+import { faultsIn } from '../support/sentences';
 
-describe('the chart', () => {
-  test('each view fills the right circles', () => {
-    expect(numbersInView('primes')).toEqual(upTo(100).filter(prime));
-    expect(numbersInView('composites')).toEqual(upTo(100).filter(composite));
-    for (const k of [2, 3, 5, 7, 10, 11]) {
-      expect(numbersInView(`mult${k}`)).toEqual(upTo(Math.floor(100 / k)).map((i) => i * k));
-    }
-  });
-
-  test('captions count the filled circles, and 1 is always neither', () => {
-    const counts = CHART_VIEWS.map((view) => parseInt(viewCaption(view).lead, 10));
-    expect(counts).toEqual([25, 74, 50, 33, 20, 14, 10, 9]);
-    for (const view of CHART_VIEWS) expect(circleLabel(1, view)).toBe('1, neither');
-  });
-
-  test.each([
-    [7, 'primes', '7 is prime: only 1 and 7 divide it.'],
-    [51, 'primes', '51 = 3 × 17, so it is composite.'],
-    [22, 'mult11', '22 = 11 × 2, so it is a multiple of 11.'],
-    [23, 'mult11', '23 = 11 × 2 + 1, so it is not a multiple of 11.'],
-    [5, 'mult11', '5 is not a multiple of 11. The first one is 11.'],
-    [1, 'mult2', '1 is neither prime nor composite: its only factor is 1.'],
-  ])('a tap on %i in %s is answered', (n, view, text) => {
-    expect(tapCaption(n, view).text).toBe(text);
-  });
-});
+const workOut = (method, ...pair) => PLANS[method].workOut(...pair);
 
 describe('factorization', () => {
   test.each([
@@ -52,31 +25,150 @@ describe('factorization', () => {
   ])('%i is written as %s', (n, line) => expect(writeFactorization(n)).toBe(line));
 
   test.each([
-    [72, 'it is even'],
-    [27, 'its digits add up to 9'],
-    [9, 'it is in the 3 times table'],
-    [35, 'it ends in 5'],
-    [91, '2, 3 and 5 do not go in, but 7 does'],
-  ])('%i splits because %s', (n, reason) => expect(splitReason(splitOf(n))).toBe(reason));
+    [18, '18 is even'],
+    [87, '8 + 7 = 15, and 3 goes into 15'],
+    [9, '9 is in the 3 times table'],
+    [55, '55 ends in 5'],
+    [91, '2, 3 and 5 do not go into 91, but 7 does'],
+    [3, '3 is prime'],
+  ])('%i divides because %s', (n, reason) => expect(splitReason(n)).toBe(reason));
 
-  test('another first split is offered exactly where there is one', () => {
-    for (const n of upTo(100).filter(composite)) {
-      const other = otherFirstSplit(n);
-      expect([n, other !== null]).toEqual([n, divisors(n).length > 4]);
-      if (other)
-        expect([other[0] * other[1], other.includes(splitOf(n).prime)]).toEqual([n, false]);
+  test.each(['tree', 'division'])(
+    'on the %s, every reason names its number and is true of it',
+    (method) => {
+      for (const n of upTo(100).filter(composite)) {
+        const lineAt = (step, playing = false) => storyLine(n, method, { step, playing });
+        const last = storyLength(n, method);
+        expect(last).toBe(primesOf(n).length + (method === 'tree' ? 0 : 1));
+        let value = n;
+        for (const step of upTo(last - 1)) {
+          const factor = primesOf(n)[step - 1];
+          const sum =
+            method === 'tree'
+              ? `${value} = ${factor} × ${value / factor}`
+              : `${value} ÷ ${factor} = ${value / factor}`;
+          const named = new RegExp(`\\b${value}\\b|^${[...`${value}`].join(' \\+ ')} =`);
+          expect(splitReason(value)).toMatch(named);
+          expect(lineAt(step)).toMatch(`${splitReason(value)}. So ${sum}.`);
+          expect([faultsIn(lineAt(step)), lineAt(step, true)]).toEqual([[], lineAt(0)]);
+          value /= factor;
+        }
+        const largest = primesOf(n).at(-1);
+        expect([faultsIn(lineAt(last)), lineAt(last).includes(`So ${largest} is prime`)]).toEqual([
+          [],
+          largest > 7,
+        ]);
+      }
     }
-    expect(otherFirstSplit(72)).toEqual([8, 9]);
+  );
+
+  test.each([
+    [72, 'tree', 0, 'We split 72 until only primes are left.'],
+    [72, 'division', 0, 'We divide 72 by primes until we get to 1.'],
+    [87, 'tree', 1, 'Add the digits of 87: 8 + 7 = 15, and 3 goes into 15. So 87 = 3 × 29.'],
+    [72, 'tree', 5, 'Only primes are left, and primes cannot split.'],
+    [72, 'division', 6, 'No prime goes into 1, so we stop.'],
+    [
+      58,
+      'tree',
+      2,
+      '2, 3 and 5 do not go into 29, and 7 × 7 is more than 29. So 29 is prime. It cannot split.',
+    ],
+    [
+      22,
+      'division',
+      3,
+      '2 and 3 do not go into 11, and 5 × 5 is more than 11. So 11 is prime. We stop at 1.',
+    ],
+    [23, 'tree', 0, '23 is prime: only 1 and 23 divide it.'],
+  ])('%i on the %s at step %i says: %s', (n, method, step, line) => {
+    expect(storyLine(n, method, { step, playing: false })).toBe(line);
   });
 
-  test('a screen reader hears the last split and the result in words', () => {
-    expect(factorMoment(45, 2).unseen).toBe(
-      'Look at 15: its digits add up to 6. So 15 = 3 × 5. 45 equals 3 to the power of 2, times 5.'
+  test('a composite is proved by a factor besides 1 and itself', () => {
+    expect(explainKind(91)).toBe(
+      '91 = 7 × 13. It has factors besides 1 and 91, so it is composite.'
     );
+  });
+
+  test('a screen reader hears the result in words, and a sum has no place to break', () => {
+    expect([45, 23].map(speakFactorization)).toEqual([
+      '45 equals 3 to the power of 2, times 5',
+      '23 is prime',
+    ]);
+    expect(keepSumsWhole('So 8 + 4 = 2 × 12 ÷ 2 here').split(' ')).toHaveLength(3);
   });
 });
 
 describe('lessons', () => {
+  const linesOf = (...working) => {
+    const { lastStep, lineAt } = workOut(...working);
+    return upTo(lastStep, 0).map(lineAt);
+  };
+
+  test('every line of every method is true and well made', () => {
+    for (const a of upTo(100, 2)) {
+      for (const b of [a, 8, 22, 23, 60, 97]) {
+        const lines = [
+          ...['factors', 'primes', 'ladder'].flatMap((method) => linesOf(method, a, b, 'gcf')),
+          ...linesOf('ladder', a, b, 'lcm'),
+          ...(a < 30 ? linesOf('multiples', a, b, 'lcm') : []),
+        ];
+        expect(lines.flatMap(faultsIn)).toEqual([]);
+      }
+    }
+  });
+
+  test.each([
+    [
+      ['multiples', 12, 18],
+      [
+        'Tap Next to add a multiple to the row that is behind.',
+        'The multiples of 18 are behind. What is 18 + 18?',
+        'The multiples of 12 are behind. What is 24 + 12?',
+        '36 is the first number that is in both rows.',
+      ],
+    ],
+    [
+      ['factors', 12, 18],
+      ['The factors in dark blue are in both lists. The greatest of them is 6.'],
+    ],
+    [['factors', 8, 15], ['Only 1 is in both lists, so it is the greatest.']],
+    [
+      ['primes', 22, 11],
+      [
+        '11 is prime already. Split 22 until only primes are left.',
+        '11 is prime already. Which primes do both numbers have?',
+        'Pair an 11 from each number.',
+        '11 is prime already. There is one pair, so its prime is the GCF.',
+      ],
+    ],
+    [
+      ['primes', 6, 6],
+      [
+        'Split 6 until only primes are left.',
+        'Which primes do both numbers have?',
+        'Pair a 2 from each number.',
+        'Pair a 3 from each number.',
+        'Take one prime from each pair, and multiply.',
+      ],
+    ],
+    [
+      ['primes', 2, 3],
+      [
+        '2 and 3 are prime already. Which primes do both numbers have?',
+        '2 and 3 are prime already. No prime is in both rows, so there are no pairs.',
+      ],
+    ],
+    [['ladder', 8, 15, 'gcf'], ['No prime goes into both 8 and 15.']],
+    [['ladder', 8, 15, 'lcm'], ['No prime goes into both 8 and 15, so multiply them.']],
+  ])('%j is told in these lines', (working, lines) => expect(linesOf(...working)).toEqual(lines));
+
+  test('the ladder says which primes make the GCF', () => {
+    expect(linesOf('ladder', 12, 18, 'gcf').at(-1)).toMatch(/Multiply the circled primes\.$/);
+    expect(linesOf('ladder', 4, 6, 'gcf').at(-1)).toMatch(/The circled prime is the GCF\.$/);
+    expect(workOut('ladder', 4, 6, 'gcf').answers).toEqual({ gcf: 'GCF = 2' });
+  });
   const METHODS = { lcm: ['multiples', 'ladder'], gcf: ['factors', 'primes', 'ladder'] };
 
   /** The answer that a line ends with, or NaN if its working does not multiply out to that. */
@@ -127,10 +219,10 @@ describe('lessons', () => {
   test('the ladder explains each step and writes its answers out', () => {
     const { lastStep, lineAt, answers } = workOut('ladder', 12, 18, 'lcm');
     expect(upTo(lastStep, 0).map(lineAt)).toEqual([
-      'What is the smallest prime that goes into both 12 and 18?',
+      'Look for a prime that goes into both 12 and 18.',
       '2 goes into both: 12 ÷ 2 = 6 and 18 ÷ 2 = 9.',
       '3 goes into both: 6 ÷ 3 = 2 and 9 ÷ 3 = 3.',
-      'No prime goes into both 2 and 3. LCM = GCF × the two numbers at the foot.',
+      'No prime goes into both 2 and 3. Multiply the GCF by those two numbers.',
     ]);
     expect(answers).toEqual({ gcf: 'GCF = 2 × 3 = 6', lcm: 'LCM = 6 × 2 × 3 = 36' });
     expect(workOut('ladder', 8, 15, 'lcm').answers).toEqual({

@@ -154,6 +154,24 @@ describe('writes', () => {
     expect(storage.peek('attempts')).toHaveLength(1);
   });
 
+  test('one goes ahead when a key that was read at launch cannot be read again', async () => {
+    const storage = memoryStorage(released);
+    const app = await launch(storage);
+    storage.failReads = true;
+    await app().saveAttempt(played());
+    expect(storage.peek('attempts')).toHaveLength(released.attempts.length + 1);
+  });
+
+  test('a change made while an earlier one is being written is kept', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    storage.writeDelays = [30];
+    void app().clearAttempts();
+    await writesToEnd();
+    await app().saveAttempt(played());
+    expect(storage.peek('attempts')).toHaveLength(1);
+  });
+
   test('a slow write and its retry cannot overtake a later one', async () => {
     const storage = memoryStorage();
     const app = await launch(storage);
@@ -163,6 +181,37 @@ describe('writes', () => {
     await writesToEnd();
     await Promise.all([slow, app().clearAttempts()]);
     expect(storage.peek('attempts')).toBeNull();
+  });
+});
+
+describe('two browser tabs', () => {
+  test('keep each other’s attempts, pairs and settings', async () => {
+    const storage = memoryStorage();
+    const tabs = [await launch(storage), await launch(storage)];
+    for (const [index, tab] of tabs.entries()) {
+      await tab().saveAttempt(played());
+      await tab().savePair({ a: 4, b: 6 + index, label: null });
+      await tab().changeSettings(index ? { holdMs: 1500 } : { soundOn: false });
+    }
+    await tabs[0]().load();
+    for (const app of [...tabs, await launch(storage)]) {
+      expect(app().attempts.map(({ serial }) => serial)).toEqual([2, 1]);
+      expect(app().pairs.map(({ b }) => b)).toEqual([6, 7]);
+      expect(app().settings).toEqual(settings({ holdMs: 1500, soundOn: false }));
+    }
+  });
+
+  test('do not bring back what the other cleared or deleted, or save one pair twice', async () => {
+    const storage = memoryStorage(released);
+    const [first, second] = [await launch(storage), await launch(storage)];
+    await first().clearAttempts();
+    await first().deletePair(released.pairs[0].id);
+    await first().savePair({ a: 4, b: 6, label: null });
+    await second().updateAttempt(released.attempts[0]);
+    await second().saveAttempt(played());
+    await second().savePair({ a: 6, b: 4, label: null });
+    expect(storage.peek('attempts')).toMatchObject([{ serial: 1 }]);
+    expect(storage.peek('pairs').map(({ a }) => a)).toEqual([7, 4]);
   });
 });
 

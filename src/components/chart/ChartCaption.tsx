@@ -15,6 +15,8 @@ import { Dots } from './Dots';
 
 interface ChartCaptionProps {
   caption: Caption;
+  /** Whether it answers a tap on a number. */
+  tapped: boolean;
   nextID: string;
   onNext: () => void;
 }
@@ -34,9 +36,9 @@ const CARD_SHARE = 0.3;
 /** In less than this, the dots would be specks. */
 const SHORTEST_DOTS = 40;
 
-export function ChartCaption({ caption, nextID, onNext }: ChartCaptionProps): ReactNode {
+export function ChartCaption({ caption, tapped, nextID, onNext }: ChartCaptionProps): ReactNode {
   const { headline, subject, text, dots, next } = caption;
-  const { height, wide, roomy, zoom, gap, target } = useViewport();
+  const { height, wide, roomy, gap, target } = useViewport();
   const color = COLORS[subject];
   const live = useAnnouncement(headline);
   const room = wide ? styles.grow : height >= DOTS_FROM && { minHeight: CARD_SHARE * height };
@@ -57,10 +59,9 @@ export function ChartCaption({ caption, nextID, onNext }: ChartCaptionProps): Re
         {(size) =>
           size.height >= SHORTEST_DOTS && (
             <Dots
-              key={dots.count}
               dots={dots}
               color={COLORS[caption.dotsSubject ?? subject]}
-              zoom={zoom}
+              still={!tapped}
               {...size}
             />
           )

@@ -5,8 +5,10 @@ import { HundredGrid } from '@/components/shared/grid/HundredGrid';
 import { Sweep } from '@/components/shared/grid/Sweep';
 import { PictureCard } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
+import { usePrevious } from '@/hooks/usePrevious';
 import { useViewport } from '@/hooks/useViewport';
-import { keptPrimes } from '@/services/numbers/sieve';
+import { CHART_NUMBERS } from '@/services/numbers/range';
+import { crossedOutBy, keptPrimes, LAST_SIEVE_STEP } from '@/services/numbers/sieve';
 import { circleLabel } from '@/services/teaching/chartText';
 import { type ChartView, numbersInView } from '@/services/teaching/chartViews';
 import { sieveLabel } from '@/services/teaching/sieveText';
@@ -28,7 +30,14 @@ const SMALLEST_PITCH = { upright: 26, wide: 23 };
 
 export function ChartGrid({ view, tapped, sieveStep, onTap }: ChartGridProps): ReactNode {
   const { wide } = useViewport();
+  // The view that the chart opens on arrives with the screen, so only a later one sweeps.
+  const switched = usePrevious(view) !== view;
+  const sweeps = sieveStep === null ? switched : sieveStep === LAST_SIEVE_STEP;
   const filled = sieveStep === null ? numbersInView(view) : keptPrimes(sieveStep);
+  // A number that an earlier step crossed out has lost its circle.
+  const circled = sieveStep
+    ? CHART_NUMBERS.filter((n) => !crossedOutBy(n, sieveStep - 1))
+    : undefined;
   const tone = TONES[view] ?? 'accent';
   const labelOf = (n: number): string =>
     sieveStep === null ? circleLabel(n, view) : sieveLabel(n, sieveStep);
@@ -43,6 +52,7 @@ export function ChartGrid({ view, tapped, sieveStep, onTap }: ChartGridProps): R
               <HundredGrid
                 pitch={pitch}
                 idPrefix="cell"
+                circled={circled}
                 filled={filled}
                 tone={tone}
                 marked={tapped}
@@ -50,7 +60,7 @@ export function ChartGrid({ view, tapped, sieveStep, onTap }: ChartGridProps): R
                 onPress={onTap}
               >
                 {sieveStep !== null && <Crossings key={sieveStep} step={sieveStep} pitch={pitch} />}
-                <Sweep key={`${view} ${sieveStep}`} numbers={filled} tone={tone} pitch={pitch} />
+                {sweeps && <Sweep key={view} numbers={filled} tone={tone} pitch={pitch} />}
               </HundredGrid>
             </>
           );

@@ -14,7 +14,7 @@ import { Drawing } from '@/components/shared/shapes/Drawing';
 import { tenths } from '@/components/shared/shapes/geometry';
 import { useEntrance } from '@/hooks/useEntrance';
 import { crossedOut, newlyCrossedOut } from '@/services/numbers/sieve';
-import { palette, timings } from '@/theme';
+import { palette, timings, tintOpacity } from '@/theme';
 
 /** A stroke through each number, drawn as far as a sweep has got at `progress`. */
 export function strokesPath(numbers: readonly number[], pitch: number, progress: number): string {
@@ -49,7 +49,6 @@ export function Crossings({ step, pitch }: { step: number; pitch: number }): Rea
   return (
     <>
       <Drawing width={side} height={side}>
-        <Path d={circlesPath(earlier, pitch, pitch / 2)} fill={palette.surface} />
         <Path
           d={strokesPath(earlier, pitch, 1)}
           stroke={palette.crossedOut}
@@ -57,11 +56,16 @@ export function Crossings({ step, pitch }: { step: number; pitch: number }): Rea
         />
       </Drawing>
       <Drawing width={side} height={side}>
-        <AnimatedPath animatedProps={circles} fill={palette.compositeWash} />
+        <AnimatedPath
+          animatedProps={circles}
+          fill={palette.composite}
+          fillOpacity={tintOpacity.medium}
+        />
         <AnimatedPath
           testID="sieve-strokes"
           animatedProps={strokes}
-          stroke={palette.crossedOut}
+          stroke={palette.composite}
+          strokeOpacity={0.5}
           strokeWidth={strokeWidth}
         />
       </Drawing>

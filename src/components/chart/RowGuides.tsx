@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { Drawing } from '@/components/shared/shapes/Drawing';
 import { centeredAt, type Point, type Size } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { useEntrance } from '@/hooks/useEntrance';
-import { type DotRows, fullRows } from '@/services/teaching/dots';
-import { LINE_HEIGHT, palette, timings } from '@/theme';
+import { countFrom } from '@/services/numbers/range';
+import { fullRows } from '@/services/teaching/dots';
+import { LINE_HEIGHT, palette, tintOpacity } from '@/theme';
 
-import type { DotsLayout } from './dotsLayout';
+import { dotCenter, type DotsLayout } from './dotsLayout';
 
 interface RowGuidesProps {
-  dots: DotRows;
   layout: DotsLayout;
   room: Size;
   color: string;
@@ -22,14 +20,13 @@ interface RowGuidesProps {
 }
 
 /** A band behind each full row, and a dashed one round the row that could not be filled. */
-export function RowGuides({ dots, layout, room, color, fontSize }: RowGuidesProps): ReactNode {
-  const progress = useEntrance(true, timings.dots);
-  const arrival = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0.5, 1], [0, 1], 'clamp'),
-  }));
-  const { pitch, rowStarts } = layout;
+export function RowGuides({ layout, room, color, fontSize }: RowGuidesProps): ReactNode {
+  const { count, perRow, pitch } = layout;
+  const rowStarts = countFrom(0, Math.ceil(count / perRow) - 1).map((row) =>
+    dotCenter(layout, row * perRow)
+  );
   const radius = pitch * 0.48;
-  const length = (dots.perRow - 1) * pitch;
+  const length = (perRow - 1) * pitch;
   const end = `a${radius} ${radius} 0 0 1 0`;
   const bands = (starts: Point[]): string =>
     starts.reduce(
@@ -37,7 +34,7 @@ export function RowGuides({ dots, layout, room, color, fontSize }: RowGuidesProp
         `${path}M${x} ${y - radius}h${length}${end} ${2 * radius}h${-length}${end} ${-2 * radius}z`,
       'M0 0'
     );
-  const rows = fullRows(dots);
+  const rows = fullRows(layout);
   const [first] = rowStarts;
   const side = (center: Point, value: number): ReactNode => (
     <PictureText
@@ -52,9 +49,9 @@ export function RowGuides({ dots, layout, room, color, fontSize }: RowGuidesProp
   );
 
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, arrival]}>
+    <>
       <Drawing {...room}>
-        <Path d={bands(rowStarts.slice(0, rows))} fill={color} fillOpacity={0.18} />
+        <Path d={bands(rowStarts.slice(0, rows))} fill={color} fillOpacity={tintOpacity.medium} />
         <Path
           d={bands(rowStarts.slice(rows))}
           fill="none"
@@ -64,9 +61,8 @@ export function RowGuides({ dots, layout, room, color, fontSize }: RowGuidesProp
         />
       </Drawing>
       {fontSize > 0 && side({ x: first.x - radius - 0.9 * fontSize, y: room.height / 2 }, rows)}
-      {fontSize > 0 &&
-        side({ x: room.width / 2, y: first.y - radius - 0.7 * fontSize }, dots.perRow)}
-    </Animated.View>
+      {fontSize > 0 && side({ x: room.width / 2, y: first.y - radius - 0.7 * fontSize }, perRow)}
+    </>
   );
 }
 

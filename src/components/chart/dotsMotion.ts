@@ -1,23 +1,43 @@
-import { easeInOut, tenths } from '@/components/shared/shapes/geometry';
-import { clamp } from '@/services/numbers/range';
+import {
+  between,
+  circlePath,
+  easeInOut,
+  type Point,
+  type Size,
+  tenths,
+} from '@/components/shared/shapes/geometry';
+import { clamp, countFrom } from '@/services/numbers/range';
 
-import type { DotsLayout } from './dotsLayout';
+import { dotCenter, type DotsLayout } from './dotsLayout';
 
-/** The dots at one moment. Their centres are one flat list, which is quick to send to the UI thread. */
+/** The dots at one moment. */
 export interface DotsFrame {
   pitch: number;
-  centers: number[];
+  centers: Point[];
 }
 
 export interface DotsMove {
   from: DotsFrame;
-  to: DotsFrame;
-  /** How many dots stand in full rows. The rest are left over. */
-  inRows: number;
+  to: DotsLayout;
 }
 
-export function frameOf({ pitch, dots }: Omit<DotsLayout, 'rowStarts'>): DotsFrame {
-  return { pitch, centers: dots.flatMap(({ x, y }) => [x, y]) };
+/** The turn between one seed of a sunflower and the next, which packs a heap evenly. */
+const GOLDEN_ANGLE = 2.39996;
+
+/** The loose heap that a number's dots start from. */
+export function heapOf({ count, pitch: largest }: DotsLayout, room: Size): DotsFrame {
+  'worklet';
+  const pitch = Math.min(largest, room.height / (1.1 * Math.sqrt(count) + 1));
+  const centers = [];
+  for (let index = 0; index < count; index++) {
+    const distance = 0.55 * pitch * Math.sqrt(index);
+    const angle = index * GOLDEN_ANGLE;
+    centers.push({
+      x: room.width / 2 + 1.3 * distance * Math.cos(angle),
+      y: room.height / 2 + distance * Math.sin(angle),
+    });
+  }
+  return { pitch, centers: centers.sort((a, b) => a.y - b.y) };
 }
 
 /** The share of a move that passes before the last dot sets off, so that rows fill one by one. */
@@ -25,23 +45,46 @@ const STAGGER = 0.4;
 
 export function frameAt({ from, to }: DotsMove, progress: number): DotsFrame {
   'worklet';
-  const { length } = to.centers;
-  const centers = [];
-  for (let index = 0; index < length; index += 2) {
-    const share = easeInOut(clamp((progress - (STAGGER * index) / length) / (1 - STAGGER), 0, 1));
-    const x = from.centers[index];
-    const y = from.centers[index + 1];
-    centers.push(x + (to.centers[index] - x) * share, y + (to.centers[index + 1] - y) * share);
-  }
-  return { pitch: from.pitch + (to.pitch - from.pitch) * easeInOut(progress), centers };
+  return {
+    pitch: from.pitch + (to.pitch - from.pitch) * easeInOut(progress),
+    centers: from.centers.map((start, index) => {
+      const share = clamp((progress - (STAGGER * index) / to.count) / (1 - STAGGER), 0, 1);
+      return between(start, dotCenter(to, index), easeInOut(share));
+    }),
+  };
 }
 
-/** The dots from `first` up to `end`, each a stroke of no length that a round cap makes a circle. */
-export function dotsPath({ centers }: DotsFrame, first: number, end = centers.length / 2): string {
+// In pitches.
+const DOT_WIDTH = 0.7;
+const HOLE_WIDTH = 0.42;
+
+export interface Strokes {
+  d: string;
+  strokeWidth: number;
+}
+
+export function frameAtRest(layout: DotsLayout): DotsFrame {
+  return {
+    pitch: layout.pitch,
+    centers: countFrom(0, layout.count - 1).map((index) => dotCenter(layout, index)),
+  };
+}
+
+/** A dot in a row is a stroke of no length, which a round cap makes a circle. One left over is a ring. */
+export function drawDots(
+  { pitch, centers }: DotsFrame,
+  perRow: number
+): Record<'inRows' | 'leftOver', Strokes> {
   'worklet';
-  let path = 'M0 0';
-  for (let dot = first; dot < end; dot++) {
-    path += `M${tenths(centers[2 * dot])} ${tenths(centers[2 * dot + 1])}h.01`;
-  }
-  return path;
+  const filled = centers.length - (centers.length % perRow);
+  let dots = 'M0 0';
+  let rings = 'M0 0';
+  centers.forEach(({ x, y }, index) => {
+    if (index < filled) dots += `M${tenths(x)} ${tenths(y)}h.01`;
+    else rings += circlePath(x, y, (pitch * (DOT_WIDTH + HOLE_WIDTH)) / 4);
+  });
+  return {
+    inRows: { d: dots, strokeWidth: DOT_WIDTH * pitch },
+    leftOver: { d: rings, strokeWidth: Math.max(1.25, (pitch * (DOT_WIDTH - HOLE_WIDTH)) / 2) },
+  };
 }

@@ -15,20 +15,23 @@ interface SplitStepProps {
   tree: FactorNode;
   holdMs: number;
   stepMs: number;
-  onHold: (cell: FactorNode) => void;
+  onHold: (id: number) => void;
 }
 
 export function SplitStep({ tree, holdMs, stepMs, onHold }: SplitStepProps): ReactNode {
   const { zoom } = useViewport();
-  const holdable: CellControl = ({ cell, radius, box, ...rest }) => (
+  const holdable: CellControl = ({ id, value, radius, box, testID, label, children }) => (
     <Holdable
-      {...rest}
+      testID={testID}
+      label={label}
       center={{ x: box / 2, y: box / 2 }}
       size={2 * radius}
       holdMs={holdMs}
-      refuses={isPrime(cell.value)}
-      onHold={() => onHold(cell)}
-    />
+      refuses={isPrime(value)}
+      onHold={() => onHold(id)}
+    >
+      {children}
+    </Holdable>
   );
   return (
     <PictureCard style={styles.unclipped}>

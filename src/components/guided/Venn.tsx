@@ -12,7 +12,7 @@ import { PictureText } from '@/components/shared/text/AppText';
 import { regionNames } from '@/services/activities/activityText';
 import { type GuidedState, placedPrimes } from '@/services/activities/guided';
 import { type Region, REGIONS } from '@/services/numbers/sharedPrimes';
-import { palette, TARGET, textSize } from '@/theme';
+import { corner, palette, TARGET, textSize, tintOpacity } from '@/theme';
 
 import type { VennLayout } from './vennLayout';
 
@@ -33,12 +33,16 @@ export function Venn({ state, layout, onTapZone }: VennProps): ReactNode {
 
   return (
     <View style={{ width, height }}>
+      {circles.map((circle, side) => (
+        <View key={side} style={[styles.circle, centeredAt(circle, 2 * circle.radius)]} />
+      ))}
       <Drawing width={width} height={height}>
         {REGIONS.map((region) => (
           <Path
             key={region}
             d={outlines[region]}
-            fill={region === 'shared' ? palette.tint : palette.surface}
+            fill={region === 'shared' ? palette.accent : 'none'}
+            fillOpacity={tintOpacity.medium}
             stroke={palette.accent}
             strokeWidth={2}
           />
@@ -90,6 +94,7 @@ export function Venn({ state, layout, onTapZone }: VennProps): ReactNode {
 const BUTTON = { width: TARGET, height: TARGET };
 
 const styles = StyleSheet.create({
+  circle: { borderRadius: corner.round, backgroundColor: palette.surface },
   region: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   primes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
 });

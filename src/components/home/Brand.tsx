@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { circlePath } from '@/components/shared/shapes/geometry';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
-import { waistPath } from '@/components/shared/tree/divisionShapes';
+import { membranePath } from '@/components/shared/tree/divisionShapes';
 import { useViewport } from '@/hooks/useViewport';
 import { palette, space, TARGET } from '@/theme';
 
@@ -18,8 +18,7 @@ export function Brand(): ReactNode {
         height={Math.ceil(26 * zoom)}
         viewBox="-26 -13 52 26"
       >
-        <Path d={waistPath({ x: 0, y: 0, reach: 12 }, 13)} fill={palette.composite} />
-        <Path d={circlePath(-12, 0, 13) + circlePath(12, 0, 13)} fill={palette.composite} />
+        <Path d={membranePath({ x: 0, y: 0, reach: 12 }, 13)} fill={palette.composite} />
         <Path
           d={circlePath(-13, 0, 6) + circlePath(13, 0, 6)}
           fill={palette.prime}

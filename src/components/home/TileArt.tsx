@@ -1,130 +1,123 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { circlePath } from '@/components/shared/shapes/geometry';
-import { waistPath } from '@/components/shared/tree/divisionShapes';
-import { countFrom } from '@/services/numbers/range';
+import type { FillTone } from '@/components/shared/grid/gridShapes';
+import { centeredAt, circlePath } from '@/components/shared/shapes/geometry';
+import { PictureText } from '@/components/shared/text/AppText';
+import { membranePath } from '@/components/shared/tree/divisionShapes';
 import type { Activity } from '@/services/records/attempts';
-import { palette, typeface } from '@/theme';
+import { corner, palette } from '@/theme';
 
 export type ArtName = Activity | 'chart';
 
 const WIDTH = 120;
 const HEIGHT = 80;
 
-interface BallProps {
-  x: number;
-  y: number;
-  n: number;
-  tone?: 'prime' | 'composite' | 'accent';
-  r?: number;
+type Ball = [x: number, y: number, radius: number, n: number, tone?: FillTone];
+
+/** One shape behind its numbered balls, in a box of 120 by 80. */
+interface Art {
+  shape: string;
+  fill?: string;
+  stroke?: string;
+  balls: Ball[];
 }
 
-function Ball({ x, y, n, tone, r = 13 }: BallProps): ReactNode {
-  const ringed = tone === 'prime';
-  return (
-    <>
-      {ringed && (
-        <Path
-          d={circlePath(x, y, r)}
-          fill={palette.surface}
-          stroke={palette.prime}
-          strokeWidth={1.3}
-        />
-      )}
-      <Path d={circlePath(x, y, ringed ? r - 2 : r)} fill={palette[tone ?? 'tint']} />
-      <SvgText
-        x={x}
-        y={y + r * 0.36}
-        fontSize={r}
-        fontFamily={typeface.bold}
-        textAnchor="middle"
-        fill={tone ? palette.onFill : palette.ink}
-      >
-        {n}
-      </SvgText>
-    </>
-  );
-}
+const sorting = (tone: 'prime' | 'composite', [first, second, next]: number[]): Art => ({
+  // The arrow goes out and back along its own line, so that it takes no fill.
+  shape: `${circlePath(80, 40, 37)}M18 42Q26 26 52 32Q26 26 18 42M47 25l5 7l-8 3l8 -3`,
+  fill: palette.wash,
+  stroke: palette[tone],
+  balls: [
+    [86, 25, 13, first, tone],
+    [79, 55, 13, second, tone],
+    [16, 58, 13, next],
+  ],
+});
 
-/** A strip of the chart, for the dividing cell to stand out from. */
-const CHART_STRIP = countFrom(0, 6).map((column) => circlePath(9 + column * 17, 11, 7.4));
-
-const STROKE = {
-  fill: 'none',
-  stroke: palette.faint,
-  strokeWidth: 2.5,
-  strokeLinecap: 'round',
-} as const;
-
-function sorting(tone: 'prime' | 'composite', [first, second, next]: number[]): ReactNode {
-  return (
-    <>
-      <Path {...STROKE} d={circlePath(80, 40, 37)} fill={palette.wash} stroke={palette[tone]} />
-      <Ball x={86} y={25} n={first} tone={tone} />
-      <Ball x={79} y={55} n={second} tone={tone} />
-      <Path {...STROKE} d="M22 42Q32 24 56 32m-5 -7l5 7l-8 3" />
-      <Ball x={16} y={58} n={next} />
-    </>
-  );
-}
-
-const ART: Record<ArtName, () => ReactNode> = {
-  chart: () => (
-    <>
-      <Path d={CHART_STRIP.join('')} fill={palette.tint} />
-      <Path
-        d={CHART_STRIP[3] + waistPath({ x: 60, y: 53, reach: 25 }, 23)}
-        fill={palette.composite}
-      />
-      <Ball x={35} y={53} n={8} tone="composite" r={23} />
-      <Ball x={85} y={53} n={9} tone="composite" r={23} />
-    </>
-  ),
-  pickPrimes: () => sorting('prime', [7, 13, 5]),
-  pickComposites: () => sorting('composite', [12, 45, 9]),
-  lcmLesson: () => (
-    <>
-      <Path {...STROKE} d="M18 22H102M40 58H102V22" />
-      <Ball x={18} y={22} n={4} />
-      <Ball x={60} y={22} n={8} />
-      <Ball x={102} y={22} n={12} tone="accent" r={15} />
-      <Ball x={40} y={58} n={6} />
-      <Ball x={102} y={58} n={12} tone="accent" r={15} />
-    </>
-  ),
-  gcfLesson: () => (
-    <>
-      <Path {...STROKE} d="M24 20L60 60L96 20" />
-      <Ball x={24} y={20} n={12} r={16} />
-      <Ball x={96} y={20} n={18} r={16} />
-      <Ball x={60} y={60} n={6} tone="accent" r={17} />
-    </>
-  ),
-  guided: () => (
-    <>
-      <Path d={circlePath(40, 40, 37) + circlePath(80, 40, 37)} fill={palette.wash} />
-      <Path
-        {...STROKE}
-        d={circlePath(40, 40, 37) + circlePath(80, 40, 37)}
-        stroke={palette.accent}
-      />
-      <Ball x={24} y={40} n={2} tone="prime" r={12} />
-      <Ball x={60} y={40} n={3} tone="prime" r={12} />
-      <Ball x={96} y={40} n={5} tone="prime" r={12} />
-    </>
-  ),
+const ART: Record<ArtName, Art> = {
+  chart: {
+    shape: membranePath({ x: 60, y: 40, reach: 30 }, 29),
+    fill: palette.composite,
+    balls: [
+      [29, 40, 20, 3, 'prime'],
+      [91, 40, 20, 7, 'prime'],
+    ],
+  },
+  pickPrimes: sorting('prime', [7, 13, 5]),
+  pickComposites: sorting('composite', [12, 45, 9]),
+  lcmLesson: {
+    shape: 'M18 22H102M40 58H102V22',
+    stroke: palette.faint,
+    balls: [
+      [18, 22, 13, 4],
+      [60, 22, 13, 8],
+      [102, 22, 15, 12, 'accent'],
+      [40, 58, 13, 6],
+      [102, 58, 15, 12, 'accent'],
+    ],
+  },
+  gcfLesson: {
+    shape: 'M24 20L60 60L96 20',
+    stroke: palette.faint,
+    balls: [
+      [24, 20, 16, 12],
+      [96, 20, 16, 18],
+      [60, 60, 17, 6, 'accent'],
+    ],
+  },
+  guided: {
+    shape: circlePath(40, 40, 37) + circlePath(80, 40, 37),
+    fill: palette.wash,
+    stroke: palette.accent,
+    balls: [
+      [24, 40, 12, 2, 'prime'],
+      [60, 40, 12, 3, 'prime'],
+      [96, 40, 12, 5, 'prime'],
+    ],
+  },
 };
 
+/** A ball is one round Text, because SVG shapes are slow to build, and these are built at launch. */
 export function TileArt({ name, height }: { name: ArtName; height: number }): ReactNode {
+  const { shape, fill, stroke, balls } = ART[name];
+  const scale = height / HEIGHT;
+  const size = { width: Math.ceil(WIDTH * scale), height };
   return (
-    <Svg
-      aria-hidden
-      width={Math.ceil((height * WIDTH) / HEIGHT)}
-      height={height}
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-    >
-      {ART[name]()}
-    </Svg>
+    <View aria-hidden style={size}>
+      <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <Path
+          d={shape}
+          fill={fill ?? 'none'}
+          stroke={stroke}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {balls.map(([x, y, radius, n, tone], index) => (
+        <PictureText
+          key={index}
+          style={[
+            centeredAt({ x: x * scale, y: y * scale }, 2 * radius * scale),
+            styles.ball,
+            {
+              fontSize: radius * scale,
+              lineHeight: 2 * radius * scale,
+              backgroundColor: palette[tone ?? 'tint'],
+            },
+            tone && styles.filled,
+          ]}
+        >
+          {n}
+        </PictureText>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  ball: { overflow: 'hidden', borderRadius: corner.round, textAlign: 'center' },
+  filled: { color: palette.onFill },
+});

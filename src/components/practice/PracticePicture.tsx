@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/shared/controls/Buttons';
 import { DivisionLadder } from '@/components/shared/ladder/DivisionLadder';
-import { Appear } from '@/components/shared/shapes/Appear';
 import type { DiscLook } from '@/components/shared/shapes/Disc';
-import { centeredAt, type Size } from '@/components/shared/shapes/geometry';
+import type { Size } from '@/components/shared/shapes/geometry';
 import { FactorTree, LARGEST_RADIUS, lookByKind } from '@/components/shared/tree/FactorTree';
-import type { CellControl, CellControlProps } from '@/components/shared/tree/TreeCell';
-import { GLOW_RADIUS, layOutGrowingTree } from '@/components/shared/tree/treeLayout';
+import { type CellControl, type CellControlProps, haloOf } from '@/components/shared/tree/TreeCell';
+import { layOutGrowingTree } from '@/components/shared/tree/treeLayout';
 import { useViewport } from '@/hooks/useViewport';
 import { currentCell, ladderSoFar, openCells, type Practice } from '@/services/activities/practice';
 import { type FactorNode, splitCount } from '@/services/numbers/factorTree';
 import { divisionsOf } from '@/services/numbers/ladder';
 import { writeDivision } from '@/services/teaching/factorText';
-import { corner, palette, timings } from '@/theme';
+import { palette } from '@/theme';
 
 interface PracticePictureProps extends Size {
   practice: Practice;
@@ -36,10 +35,10 @@ export function PracticeTree({
 }: PracticePictureProps): ReactNode {
   const { zoom } = useViewport();
   const { tree } = practice;
-  const current = currentCell(practice);
-  const control: CellControl = (props) =>
-    lookInPractice(practice, props.cell) === 'open' ? (
-      <OpenCell {...props} current={props.cell.id === current?.id} onChoose={onChoose} />
+  const currentId = currentCell(practice)?.id;
+  const control: CellControl = (cell) =>
+    cell.look === 'open' ? (
+      <OpenCell {...cell} current={cell.id === currentId} onChoose={onChoose} />
     ) : null;
   return (
     <FactorTree
@@ -57,7 +56,7 @@ export function PracticeTree({
 type OpenCellProps = CellControlProps & { current: boolean; onChoose: (id: number) => void };
 
 function OpenCell({
-  cell,
+  id,
   radius,
   box,
   testID,
@@ -66,15 +65,14 @@ function OpenCell({
   onChoose,
   children,
 }: OpenCellProps): ReactNode {
-  const ring = centeredAt({ x: box / 2, y: box / 2 }, 2 * GLOW_RADIUS * radius);
   return (
     <Tappable
       testID={testID}
       aria-label={current ? `${label}, chosen` : label}
-      onPress={() => onChoose(cell.id)}
+      onPress={() => onChoose(id)}
       style={{ minWidth: box, minHeight: box }}
     >
-      {current && <Appear animate drop={0} delay={timings.appear} style={[ring, styles.ring]} />}
+      {current && <View style={[styles.ring, haloOf({ x: box / 2, y: box / 2 }, radius)]} />}
       {children}
     </Tappable>
   );
@@ -100,5 +98,5 @@ export function PracticeLadder({
 }
 
 const styles = StyleSheet.create({
-  ring: { borderRadius: corner.round, backgroundColor: palette.accent, pointerEvents: 'none' },
+  ring: { backgroundColor: palette.accent, pointerEvents: 'none' },
 });

@@ -20,15 +20,26 @@ export interface TileHolding {
 type LooseTileProps = Pick<DraggableProps, 'board' | 'piece' | 'home' | 'size' | 'pickedUp'>;
 
 /** Neutral until it is placed, so that its colour gives nothing away. */
-export function LooseTile({ hold, ...tile }: LooseTileProps & { hold?: Hold }): ReactNode {
-  const side = tile.size - space.sm;
+export function LooseTile({
+  board,
+  piece,
+  home,
+  size,
+  pickedUp,
+  hold,
+}: LooseTileProps & { hold?: Hold }): ReactNode {
+  const side = size - space.sm;
   const face = (
     <View style={[styles.face, { width: side, height: side }]}>
-      <PictureText style={{ fontSize: Math.round(side * 0.42) }}>{tile.piece}</PictureText>
+      <PictureText style={{ fontSize: Math.round(side * 0.42) }}>{piece}</PictureText>
     </View>
   );
   return (
-    <Draggable {...tile} hold={hold} label={`${tile.piece}`} testID={`tile-${tile.piece}`}>
+    <Draggable
+      {...{ board, piece, home, size, pickedUp, hold }}
+      label={`${piece}`}
+      testID={`tile-${piece}`}
+    >
       {hold ? (
         <HoldFeedback hold={hold} size={side}>
           {face}

@@ -5,7 +5,7 @@ import {
   explainKind,
   explainReason,
   isPrimeBySight,
-  provePrime,
+  primeEvidence,
   writeDivision,
   writeSplit,
 } from '../teaching/factorText';
@@ -43,7 +43,7 @@ function nudge(n: number): string {
 
 function hint(n: number): string {
   if (isComposite(n)) return `${explainReason(n)} Try ${smallestPrimeFactor(n)}.`;
-  return `${isPrimeBySight(n) ? explainKind(n) : provePrime(n)} Tap “${PRIME_KEY}”.`;
+  return `${isPrimeBySight(n) ? explainKind(n) : primeEvidence(n)} Tap “${PRIME_KEY}”.`;
 }
 
 function whyWrong(n: number, key: PracticeKey): string {

@@ -25,7 +25,8 @@ const attemptSchema = z.object({
   durationSec: tally,
   mistakes: tally,
   stars: tally.max(MOST_STARS),
-  numbers: z.array(z.number().int()),
+  // A schema for each of a round's 12 numbers would slow a full launch.
+  numbers: z.custom<number[]>((list) => Array.isArray(list) && list.every(Number.isInteger)),
   completed: z.boolean(),
   /** The running number within its activity, which keeps the count exact under the cap. */
   serial: tally.min(1).optional(),

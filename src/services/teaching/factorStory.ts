@@ -1,7 +1,13 @@
 import { factorTree, splitCount, splitsOf } from '../numbers/factorTree';
 import { divisionsOf, ladderOf } from '../numbers/ladder';
 import { isPrime, primeFactors } from '../numbers/primes';
-import { explainKind, explainSplit, isPrimeBySight, provePrime, writeDivision } from './factorText';
+import {
+  explainKind,
+  explainSplit,
+  isPrimeBySight,
+  primeEvidence,
+  writeDivision,
+} from './factorText';
 import type { Playback } from './playback';
 
 export type FactorMethod = 'tree' | 'division';
@@ -25,7 +31,7 @@ function ending(n: number, method: FactorMethod): string {
       ? 'Only primes are left, and primes cannot split.'
       : 'No prime goes into 1, so we stop.';
   if (isPrimeBySight(last)) return stop;
-  return `${provePrime(last)} ${method === 'tree' ? 'It cannot split.' : 'We stop at 1.'}`;
+  return `${primeEvidence(last)} So ${last} is prime. ${method === 'tree' ? 'It cannot split.' : 'We stop at 1.'}`;
 }
 
 /** Steps that play pass too quickly to be read, so they share one line. */

@@ -34,8 +34,9 @@ export function pastTheSquare(n: number): string {
 /** A child knows the one-digit primes by sight, but has to test a larger one. */
 export const isPrimeBySight = (n: number): boolean => n < 10 && isPrime(n);
 
-export function provePrime(n: number): string {
-  return `${noneGoInto(primesToTry(n), n)}, and ${pastTheSquare(n)}. So ${n} is prime.`;
+/** What shows a number past 10 to be prime. */
+export function primeEvidence(n: number): string {
+  return `${noneGoInto(primesToTry(n), n)}, and ${pastTheSquare(n)}.`;
 }
 
 const addsDigits = (n: number): boolean => n > 10 && smallestPrimeFactor(n) === 3;

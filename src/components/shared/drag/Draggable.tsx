@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Hold } from '@/hooks/useHold';
 import { usePress } from '@/hooks/usePress';
@@ -10,7 +10,7 @@ import { corner, palette } from '@/theme';
 import { holdAction } from '../accessibility';
 import { centeredAt, type Point } from '../shapes/geometry';
 import { pieceFace, SHORT_TAPS_ONLY } from './pieceProps';
-import { useDrag } from './useDrag';
+import { type PiecePose, useDrag } from './useDrag';
 import type { Board } from './useDragBoard';
 
 export interface DraggableProps extends PropsWithChildren {
@@ -32,9 +32,15 @@ export interface DraggableProps extends PropsWithChildren {
  */
 export function Draggable(props: DraggableProps): ReactNode {
   const { board, piece, home, size, pickedUp, label, testID, hold, children } = props;
-  const { gesture, motion, inAir, tap } = useDrag(board, piece, home, hold !== undefined);
+  const { gesture, pose, inAir, tap } = useDrag(board, piece, home, hold !== undefined);
   const press = usePress(tap);
   const place = centeredAt(home, size);
+  const face = {
+    'aria-hidden': true,
+    testID: `face-${testID}`,
+    style: [place, pieceFace(inAir || hold?.holding), pickedUp && styles.pickedUp],
+    children,
+  };
   return (
     <>
       <GestureDetector gesture={hold ? Gesture.Simultaneous(gesture, hold.gesture) : gesture}>
@@ -48,15 +54,18 @@ export function Draggable(props: DraggableProps): ReactNode {
           style={place}
         />
       </GestureDetector>
-      <Animated.View
-        aria-hidden
-        testID={`face-${testID}`}
-        style={[place, pieceFace(inAir || hold?.holding), pickedUp && styles.pickedUp, motion]}
-      >
-        {children}
-      </Animated.View>
+      {/* An animated view is slow to build, and most of a round's tiles are never touched. */}
+      {inAir === null ? <View {...face} /> : <MovingFace pose={pose} {...face} />}
     </>
   );
+}
+
+function MovingFace({ pose, style, ...rest }: ViewProps & { pose: PiecePose }): ReactNode {
+  const motion = useAnimatedStyle(() => {
+    const { x, y, scale } = pose.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  return <Animated.View style={[style, motion]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
@@ -8,27 +8,34 @@ import { useInForeground } from '@/hooks/useInForeground';
 import { springs } from '@/theme';
 
 import type { Point } from '../shapes/geometry';
+import { type Grip, moveGrip, takeGrip } from './grips';
 import { LONGEST_TAP_MS } from './pieceProps';
 import type { Board } from './useDragBoard';
-import { type Zone, zoneAt } from './zones';
+import { zoneAt } from './zones';
 
 /** A drag starts almost at once, so that the piece does not lag behind the finger. */
 const DRAG_AFTER = 6;
 
-/** A drag shorter than this was a tap by an unsteady finger. */
-const TAP_SLOP = 14;
-
 /** A browser sends a click straight after a drag with a mouse. */
 const CLICK_ECHO_MS = 50;
 
-const SCALES = { resting: 1, pressed: 0.96, lifted: 1.15 };
+export type PiecePose = SharedValue<Point & { scale: number }>;
 
 interface Drag {
   gesture: PanGesture;
-  motion: ReturnType<typeof useAnimatedStyle>;
-  /** From the start of a drag until the piece is home again. */
-  inAir: boolean;
+  pose: PiecePose;
+  /** From a touch until the piece is home again. Null until it is first touched. */
+  inAir: boolean | null;
   tap: () => void;
+}
+
+function springHome(pose: PiecePose, setInAir: (inAir: boolean) => void): void {
+  'worklet';
+  pose.set(
+    withSpring({ x: 0, y: 0, scale: 1 }, springs.home, (arrived) => {
+      if (arrived) scheduleOnRN(setInAir, false);
+    })
+  );
 }
 
 export function useDrag(
@@ -37,19 +44,17 @@ export function useDrag(
   { x: homeX, y: homeY }: Point,
   holdable: boolean
 ): Drag {
-  const { circles, aim } = board;
+  const { circles, aim, grips } = board;
   const inForeground = useInForeground();
-  const [inAir, setInAir] = useState(false);
-  const offset = useSharedValue({ x: 0, y: 0 });
-  // Pan's own translation leaves out the distance it took to start, so the piece would lag.
-  const grip = useSharedValue({ x: 0, y: 0, at: 0, travelled: false, scale: SCALES.resting });
+  const [inAir, setInAir] = useState<boolean | null>(null);
+  const pose = useSharedValue({ x: 0, y: 0, scale: 1 });
   const endedAt = useRef(-Infinity);
   const onBoard = useRef(true);
 
-  const end = useLatestCallback((zone: Zone, travelled: boolean, pressMs: number) => {
+  const end = useLatestCallback(({ x, y, travelled }: Grip, pressMs: number) => {
     endedAt.current = performance.now();
     if (!onBoard.current) return;
-    if (travelled) board.release(piece, zone);
+    if (travelled) board.release(piece, zoneAt(circles, { x: homeX + x, y: homeY + y }));
     else if (!holdable || pressMs <= LONGEST_TAP_MS) board.toggle(piece);
   });
   const tap = useLatestCallback(() => {
@@ -68,64 +73,28 @@ export function useDrag(
   const gesture = Gesture.Pan()
     .enabled(inForeground)
     .minDistance(DRAG_AFTER)
-    .onBegin(({ absoluteX, absoluteY }) => {
+    .maxPointers(1)
+    .onBegin((finger) => {
       'worklet';
-      grip.set({
-        x: absoluteX,
-        y: absoluteY,
-        at: Date.now(),
-        travelled: false,
-        scale: SCALES.pressed,
-      });
+      takeGrip(grips, piece, finger);
+      pose.set({ x: 0, y: 0, scale: 0.96 });
+      scheduleOnRN(setInAir, true);
     })
-    .onUpdate(({ absoluteX, absoluteY }) => {
+    .onUpdate((finger) => {
       'worklet';
-      const start = grip.get();
-      const x = absoluteX - start.x;
-      const y = absoluteY - start.y;
-      if (start.scale !== SCALES.lifted) scheduleOnRN(setInAir, true);
-      grip.set({
-        ...start,
-        scale: SCALES.lifted,
-        travelled: start.travelled || Math.hypot(x, y) > TAP_SLOP,
-      });
-      offset.set({ x, y });
+      const { x, y } = moveGrip(grips, piece, finger);
+      pose.set({ x, y, scale: 1.15 });
       aim.set({ x: homeX + x, y: homeY + y });
     })
     // Unlike onEnd, this runs however the touch ends. `released` is true only after a whole drag.
-    .onFinalize(({ absoluteX, absoluteY }, released) => {
+    .onFinalize((finger, released) => {
       'worklet';
-      const start = grip.get();
-      const x = absoluteX - start.x;
-      const y = absoluteY - start.y;
-      grip.set({ ...start, scale: SCALES.resting });
-      if (start.scale === SCALES.lifted) {
-        aim.set(null);
-        offset.set(
-          withSpring({ x: 0, y: 0 }, springs.home, (arrived) => {
-            'worklet';
-            if (arrived) scheduleOnRN(setInAir, false);
-          })
-        );
-      }
+      aim.set(null);
+      springHome(pose, setInAir);
       if (!released) return;
-      const zone = zoneAt(circles, { x: homeX + x, y: homeY + y });
-      scheduleOnRN(
-        end,
-        zone,
-        start.travelled || Math.hypot(x, y) > TAP_SLOP,
-        Date.now() - start.at
-      );
-    })
-    .maxPointers(1);
+      const grip = moveGrip(grips, piece, finger);
+      scheduleOnRN(end, grip, Date.now() - grip.since);
+    });
 
-  const motion = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: offset.get().x },
-      { translateY: offset.get().y },
-      { scale: grip.get().scale },
-    ],
-  }));
-
-  return { gesture, motion, inAir, tap };
+  return { gesture, pose, inAir, tap };
 }

@@ -3,6 +3,7 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Circle, Point } from '../shapes/geometry';
+import type { Grips } from './grips';
 import { OUTSIDE, type Zone } from './zones';
 
 /** What pieces and zones share. Every position is in the board's own space. */
@@ -10,6 +11,7 @@ export interface Board {
   circles: readonly Circle[];
   /** The centre of the piece being dragged. */
   aim: SharedValue<Point | null>;
+  grips: Grips;
   /** A tap picks a piece up, and a second one puts it down. */
   toggle: (piece: number) => void;
   release: (piece: number, zone: Zone) => void;
@@ -27,6 +29,7 @@ export function useDragBoard(
   onDrop: (piece: number, zone: Zone) => void
 ): DragBoard {
   const aim = useSharedValue<Point | null>(null);
+  const grips: Grips = useSharedValue({});
   const [pickedUp, setPickedUp] = useState<number | null>(null);
 
   const release = useLatestCallback((piece: number, zone: Zone) => {
@@ -38,5 +41,5 @@ export function useDragBoard(
     if (pickedUp !== null) release(pickedUp, zone);
   });
 
-  return { board: { circles, aim, release, toggle }, pickedUp, tapZone };
+  return { board: { circles, aim, grips, release, toggle }, pickedUp, tapZone };
 }

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { palette } from '@/theme';
+import { palette, tintOpacity } from '@/theme';
 
 import { Drawing } from '../shapes/Drawing';
 import { circleRadius, circlesPath, COLUMNS, type FillTone } from './gridShapes';
 
 interface GridCirclesProps {
   pitch: number;
-  enabled: readonly number[];
+  circled: readonly number[];
   filled: readonly number[];
   tone: FillTone;
 }
 
 /** Drawn in the same frame as the numerals, so that a white one never stands on a pale circle. */
-export function GridCircles({ pitch, enabled, filled, tone }: GridCirclesProps): ReactNode {
+export function GridCircles({ pitch, circled, filled, tone }: GridCirclesProps): ReactNode {
   const radius = circleRadius(pitch);
   const ringed = tone === 'prime';
   const ring = Math.max(1, pitch * 0.028);
@@ -22,13 +22,25 @@ export function GridCircles({ pitch, enabled, filled, tone }: GridCirclesProps):
   const outer = pitch / 2 - ring / 2;
   return (
     <Drawing width={pitch * COLUMNS} height={pitch * COLUMNS}>
-      <Path d={circlesPath(enabled, pitch, radius)} fill={palette.wash} />
-      {enabled.includes(1) && (
-        <Path d={circlesPath([1], pitch, radius)} fill={palette.neitherTint} />
+      <Path
+        d={circlesPath(
+          circled.filter((n) => n > 1),
+          pitch,
+          radius
+        )}
+        fill={palette.accent}
+        fillOpacity={tintOpacity.light}
+      />
+      {circled.includes(1) && (
+        <Path
+          d={circlesPath([1], pitch, radius)}
+          fill={palette.neither}
+          fillOpacity={tintOpacity.strong}
+        />
       )}
       <Path
         d={circlesPath(ringed ? filled : [], pitch, outer)}
-        fill={palette.surface}
+        fill="none"
         stroke={palette.prime}
         strokeWidth={ring}
       />

@@ -3,11 +3,11 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useTapGuard } from '@/hooks/usePress';
-import { CHART_NUMBERS, countFrom } from '@/services/numbers/range';
+import { CHART_NUMBERS } from '@/services/numbers/range';
 import { palette } from '@/theme';
 
 import { centeredAt } from '../shapes/geometry';
-import { type CellLook, GridCell } from './GridCell';
+import { cellStyles, GridCells } from './GridCells';
 import { GridCircles } from './GridCircles';
 import { cellCenter, COLUMNS, type FillTone } from './gridShapes';
 import { SwollenCircle } from './SwollenCircle';
@@ -20,15 +20,13 @@ interface HundredGridProps extends PropsWithChildren {
   tone: FillTone;
   /** The numbers that can be pressed; without it, all. */
   enabled?: readonly number[];
+  /** The numbers that have a circle; without it, all that can be pressed. */
+  circled?: readonly number[];
   /** A number to frame, such as the one just tapped. */
   marked?: number | null;
   labelOf: (n: number) => string;
   onPress: (n: number) => void;
 }
-
-const ROWS = countFrom(0, COLUMNS - 1).map((row) =>
-  countFrom(row * COLUMNS + 1, (row + 1) * COLUMNS)
-);
 
 /** `children` are drawn over the circles and under their numerals. */
 export function HundredGrid(props: HundredGridProps): ReactNode {
@@ -42,30 +40,9 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
     guard(event, () => onPress(n))
   );
 
-  const lookOf = (n: number): CellLook => {
-    if (!enabled.includes(n)) return 'disabled';
-    return filled.includes(n) ? 'filled' : 'plain';
-  };
-  const rows = ROWS.map((row) => (
-    <View key={row[0]} style={styles.row}>
-      {row.map((n) => (
-        <GridCell
-          key={n}
-          n={n}
-          idPrefix={idPrefix}
-          label={labelOf(n)}
-          look={lookOf(n)}
-          pitch={pitch}
-          onPress={press}
-          onTouch={setTouched}
-        />
-      ))}
-    </View>
-  ));
-
   return (
     <View style={{ width: side, height: side }} onTouchEnd={untouch} onTouchCancel={untouch}>
-      <GridCircles pitch={pitch} enabled={enabled} filled={filled} tone={tone} />
+      <GridCircles pitch={pitch} circled={props.circled ?? enabled} filled={filled} tone={tone} />
       {children}
       {marked && (
         <View
@@ -73,7 +50,16 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
           style={[styles.mark, centeredAt(cellCenter(marked, pitch), pitch + 6)]}
         />
       )}
-      {rows}
+      <GridCells
+        idPrefix={idPrefix}
+        enabled={enabled}
+        filled={filled}
+        labelOf={labelOf}
+        usual={cellStyles(pitch)}
+        threeDigits={cellStyles(pitch, 0.86)}
+        onPress={press}
+        onTouch={setTouched}
+      />
       {touched && (
         <SwollenCircle n={touched} pitch={pitch} tone={filled.includes(touched) ? tone : null} />
       )}
@@ -82,6 +68,5 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
   mark: { borderWidth: 3, borderRadius: 10, borderColor: palette.ink },
 });

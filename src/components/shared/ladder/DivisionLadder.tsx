@@ -6,7 +6,7 @@ import { useViewport } from '@/hooks/useViewport';
 import type { Ladder } from '@/services/numbers/ladder';
 import { kindOf } from '@/services/numbers/primes';
 import type { StepNote } from '@/services/teaching/factorText';
-import { palette, textSize } from '@/theme';
+import { palette, space, textSize } from '@/theme';
 
 import { imageProps } from '../accessibility';
 import { Appear } from '../shapes/Appear';
@@ -48,13 +48,13 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
     height,
     idPrefix = 'ladder',
   } = props;
-  const { zoom } = useViewport();
+  const { zoom, roomy } = useViewport();
   const rows = [...ladder.rungs.map(({ values }) => values), ladder.foot];
   const rowCount = (sizedFor ?? ladder.rungs.length) + 1;
   const across = 1.4 + COLUMN * ladder.foot.length;
   const row = Math.min(
     TALLEST_ROW * zoom,
-    height / rowCount,
+    (height - (roomy ? space.md : 0)) / rowCount,
     (width * (ladder.foot.length > 1 ? 0.6 : 0.48)) / across
   );
   // The ladder and its notes stand together in the middle of their room.

@@ -16,9 +16,9 @@ interface AppearProps extends PropsWithChildren {
 /** Fades its content in and lets it settle into place. */
 export function Appear({ animate, drop = 8, delay, style, children }: AppearProps): ReactNode {
   const progress = useEntrance(animate, timings.appear, delay);
-  const entrance = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: -drop * (1 - progress.get()) ** 2 }],
-  }));
+  const entrance = useAnimatedStyle(() => {
+    const opacity = progress.get();
+    return { opacity, transform: [{ translateY: -drop * (1 - opacity) ** 2 }] };
+  });
   return <Animated.View style={[style, entrance]}>{children}</Animated.View>;
 }

@@ -1,18 +1,20 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Size } from './geometry';
 
 /**
- * An SVG that lies behind its siblings and takes no touches. Its size is rounded up, because a
+ * An SVG that takes no room and no touches. Its size is rounded up, because a
  * phone cuts it to a whole number, which would flatten the right and bottom of a circle.
  */
 export function Drawing({ width, height, children }: PropsWithChildren<Size>): ReactNode {
+  const size = { width: Math.ceil(width), height: Math.ceil(height) };
+  // A native Svg does its own hit testing, so it is a View that turns touches away.
   return (
-    <Svg aria-hidden width={Math.ceil(width)} height={Math.ceil(height)} style={styles.drawing}>
-      {children}
-    </Svg>
+    <View aria-hidden style={[styles.drawing, size]}>
+      <Svg {...size}>{children}</Svg>
+    </View>
   );
 }
 

@@ -8,6 +8,7 @@ import type { StepNote } from '@/services/teaching/factorText';
 import { palette, space, type TextSize } from '@/theme';
 
 import { Appear } from '../shapes/Appear';
+import type { Size } from '../shapes/geometry';
 import { AppText, FIXED_SIZE } from './AppText';
 
 interface NotePlace {
@@ -42,11 +43,21 @@ export function StepNotes({
   ));
 }
 
-/** The sizes of the sum and of the reason, by the room that a note has. */
-function noteSizes(width: number, height: number): [TextSize, TextSize] {
-  if (width >= 150 && height >= (width >= 200 ? 62 : 84)) return ['lg', 'md'];
-  return width >= 120 && height >= 52 ? ['md', 'sm'] : ['sm', 'xs'];
+/** The sizes of the sum and of the reason, largest first, and the room that each needs. */
+const SIZES: [least: Size, sum: TextSize, reason: TextSize][] = [
+  [{ width: 200, height: 62 }, 'lg', 'md'],
+  [{ width: 150, height: 76 }, 'lg', 'md'],
+  [{ width: 150, height: 56 }, 'md', 'sm'],
+  [{ width: 120, height: 62 }, 'md', 'sm'],
+];
+
+function noteSizes(width: number, height: number): TextSize[] {
+  const fitting = SIZES.find(([least]) => width >= least.width && height >= least.height);
+  return fitting ? [fitting[1], fitting[2]] : ['sm', 'xs'];
 }
+
+/** A note without a sum has this much more for its reason. */
+const SUM_HEIGHT = 24;
 
 /** In a shorter row the reason stands alone, since the picture shows the sum. */
 const TWO_LINES = 34;
@@ -57,7 +68,10 @@ const BOX_GROWTH = 1.5;
 function Note(props: StepNote & NotePlace & { middle: number; fresh: boolean }): ReactNode {
   const { sum, reason, middle, fresh, width, height, underneath } = props;
   const { zoom } = useViewport();
-  const [sumSize, reasonSize] = noteSizes(width / zoom, (sum ? height : height + 20) / zoom);
+  const [sumSize, reasonSize] = noteSizes(
+    width / zoom,
+    (sum ? height : height + SUM_HEIGHT) / zoom
+  );
   return (
     <Appear
       animate={fresh}

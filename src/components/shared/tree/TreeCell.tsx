@@ -1,20 +1,24 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, {
+  type DerivedValue,
+  interpolate,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 
-import type { FactorNode } from '@/services/numbers/factorTree';
 import { corner, palette, TARGET } from '@/theme';
 
 import { imageProps } from '../accessibility';
-import { Disc, type DiscLook, DiscNumber } from '../shapes/Disc';
-import { centeredAt } from '../shapes/geometry';
-import { GREEN, SNAP } from './divisionShapes';
+import { Disc, type DiscLook } from '../shapes/Disc';
+import { centeredAt, type Point } from '../shapes/geometry';
+import { SNAP } from './divisionShapes';
 import { GLOW_RADIUS } from './treeLayout';
-import { birthOf, cellAt } from './treeMotion';
-import type { TreeClock } from './useTreeClock';
+import type { TreeFrame } from './treeMotion';
 
 export interface CellControlProps extends PropsWithChildren {
-  cell: FactorNode;
+  id: number;
+  value: number;
+  look: DiscLook;
   radius: number;
   /** The side of the box that the cell is centred in. */
   box: number;
@@ -25,86 +29,65 @@ export interface CellControlProps extends PropsWithChildren {
 /** Puts a control on a cell's face, or gives null to leave the cell a picture. */
 export type CellControl = (props: CellControlProps) => ReactNode;
 
-interface TreeCellProps extends TreeClock {
-  cell: FactorNode;
-  look: DiscLook;
-  radius: number;
-  /** Whether its split may still be under way. */
-  newborn: boolean;
+interface TreeCellProps extends Pick<CellControlProps, 'id' | 'value' | 'look' | 'radius'> {
+  frame: DerivedValue<TreeFrame>;
   control?: CellControl;
 }
 
-export function TreeCell({
-  cell,
-  look,
-  radius,
-  newborn,
-  control,
-  motion,
-  clock,
-}: TreeCellProps): ReactNode {
-  const { id, value } = cell;
+const SPOKEN: Record<DiscLook, string> = {
+  prime: 'prime',
+  composite: 'composite',
+  spent: 'composite, split',
+  open: 'not checked yet',
+};
+
+export function TreeCell({ id, value, look, radius, frame, control }: TreeCellProps): ReactNode {
   // Wide enough for any control on the cell: Android drops touches outside a parent's box.
   const box = Math.max(TARGET, 2 * radius);
-  const travel = useAnimatedStyle(() => {
-    const at = cellAt(motion.get(), clock.get(), id);
-    return {
-      opacity: at ? 1 : 0,
-      transform: [{ translateX: at?.x ?? 0 }, { translateY: at?.y ?? 0 }],
-    };
-  });
-
-  const kind = look === 'spent' ? 'composite' : look;
-  const testID = `node-${kind}`;
-  const label = `${value}, ${{ prime: 'prime', composite: 'composite', spent: 'composite, split', open: 'not checked yet' }[look]}`;
+  const testID = `node-${look === 'spent' ? 'composite' : look}`;
+  const label = `${value}, ${SPOKEN[look]}`;
   const face = (
     <View style={styles.passive}>
-      {look === 'prime' && <Glow id={id} radius={radius} clock={clock} />}
+      {look === 'prime' && <View style={[styles.glow, haloOf({ x: radius, y: radius }, radius)]} />}
       <Disc value={value} radius={radius} look={look} />
-      {newborn && <Membrane id={id} value={value} radius={radius} clock={clock} />}
     </View>
   );
   return (
-    <Animated.View style={[styles.cell, centeredAt({ x: 0, y: 0 }, box), travel]}>
-      {control?.({ cell, radius, box, testID, label, children: face }) ?? (
+    <Travel id={id} box={box} frame={frame}>
+      {control?.({ id, value, look, radius, box, testID, label, children: face }) ?? (
         <View testID={testID} {...imageProps(label)}>
           {face}
         </View>
       )}
-    </Animated.View>
+    </Travel>
   );
 }
 
-interface BirthProps extends Pick<TreeClock, 'clock'> {
-  id: number;
-  radius: number;
-}
+export const haloOf = (center: Point, radius: number): ViewStyle => ({
+  ...centeredAt(center, 2 * GLOW_RADIUS * radius),
+  borderRadius: corner.round,
+});
 
-function Glow({ id, radius, clock }: BirthProps): ReactNode {
-  const glow = useAnimatedStyle(() => {
-    const age = clock.get() - birthOf(id);
-    return { transform: [{ scale: interpolate(age, [SNAP, 0.86, 1], [0.7, 1.2, 1], 'clamp') }] };
+type TravelProps = PropsWithChildren<Pick<TreeCellProps, 'id' | 'frame'> & { box: number }>;
+
+/** A newborn cell shows once the waist has snapped, and swells a little as it comes free. */
+function Travel({ id, box, frame, children }: TravelProps): ReactNode {
+  const travel = useAnimatedStyle(() => {
+    const { cells, division } = frame.get();
+    const age = division && id > 2 * division.split ? division.progress : 1;
+    const { x, y } = cells[id] ?? cells[0];
+    return {
+      opacity: id < cells.length && age >= SNAP ? 1 : 0,
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { scale: interpolate(age, [SNAP, 0.88, 1], [0.78, 1.1, 1], 'clamp') },
+      ],
+    };
   });
   return (
-    <Animated.View
-      style={[styles.glow, centeredAt({ x: radius, y: radius }, 2 * GLOW_RADIUS * radius), glow]}
-    />
-  );
-}
-
-/** A half is violet while it is part of its parent. It shows its number, and then its own colour. */
-function Membrane({ id, value, radius, clock }: BirthProps & { value: number }): ReactNode {
-  const violet = useAnimatedStyle(() => ({
-    opacity: interpolate(clock.get() - birthOf(id), [SNAP, GREEN], [1, 0], 'clamp'),
-  }));
-  const numberIn = useAnimatedStyle(() => ({
-    opacity: interpolate(clock.get() - birthOf(id), [0.34, 0.44], [0, 1], 'clamp'),
-  }));
-  return (
-    <Animated.View aria-hidden style={[styles.membrane, violet]}>
-      <Animated.View style={numberIn}>
-        <DiscNumber value={value} radius={radius} look="composite" />
-      </Animated.View>
+    <Animated.View style={[styles.cell, centeredAt({ x: 0, y: 0 }, box), travel]}>
+      {children}
     </Animated.View>
   );
 }
@@ -112,12 +95,5 @@ function Membrane({ id, value, radius, clock }: BirthProps & { value: number }):
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
-  glow: { borderRadius: corner.round, backgroundColor: palette.primeGlow },
-  membrane: {
-    ...StyleSheet.absoluteFillObject,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.round,
-    backgroundColor: palette.composite,
-  },
+  glow: { backgroundColor: palette.primeGlow },
 });

@@ -1,4 +1,4 @@
-import { easeOut, type Point } from '../shapes/geometry';
+import { circlePath, easeOut, type Point } from '../shapes/geometry';
 
 /** The share of a division that passes before the waist snaps. */
 export const SNAP = 0.66;
@@ -37,18 +37,20 @@ export function poseAt(
   };
 }
 
-/** The membrane between the halves: two hollow arcs that touch both, and close as they part. */
-export function waistPath({ x, y, reach }: Pose, radius: number): string {
+/** Both halves and, until it snaps, the waist between them: two hollow arcs that close as they part. */
+export function membranePath({ x, y, reach }: Pose, radius: number): string {
   'worklet';
   const strain = reach / (SNAP_REACH * radius);
-  if (strain < 0.05 || strain >= 1) return 'M0 0';
+  if (strain < 0.05 || strain >= 1)
+    return circlePath(x - reach, y, radius) + circlePath(x + reach, y, radius);
   const waist = radius * (1 - strain ** 3);
   const hollow = (reach ** 2 + waist ** 2 - radius ** 2) / (2 * (radius - waist));
   const touchX = (reach * hollow) / (radius + hollow);
   const touchY = (radius * (waist + hollow)) / (radius + hollow);
-  const arc = `A${hollow} ${hollow} 0 0 0`;
+  const pinch = `A${hollow} ${hollow} 0 0 0`;
+  const rim = `A${radius} ${radius} 0 1 1`;
   return (
-    `M${x - touchX} ${y - touchY}${arc} ${x + touchX} ${y - touchY}L${x + reach} ${y}` +
-    `L${x + touchX} ${y + touchY}${arc} ${x - touchX} ${y + touchY}L${x - reach} ${y}Z`
+    `M${x - touchX} ${y - touchY}${pinch} ${x + touchX} ${y - touchY}${rim} ${x + touchX} ${y + touchY}` +
+    `${pinch} ${x - touchX} ${y + touchY}${rim} ${x - touchX} ${y - touchY}Z`
   );
 }

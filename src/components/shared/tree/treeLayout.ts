@@ -3,6 +3,7 @@ import { countFrom } from '@/services/numbers/range';
 
 import type { Point, Size } from '../shapes/geometry';
 import type { NotesLayout } from '../text/StepNotes';
+import type { TreeMotion } from './treeMotion';
 
 // All in cell radii.
 export const GLOW_RADIUS = 1.28;
@@ -66,8 +67,7 @@ export function layOutTree(tree: FactorNode, splits: number, room: Size, radius:
 
 export interface TreeLayout {
   radius: number;
-  /** Where the cells stand before any split, and after each one. */
-  keyframes: Point[][];
+  keyframes: TreeMotion['keyframes'];
   notes?: NotesLayout;
 }
 
@@ -81,8 +81,7 @@ export function layOutPlannedTree(
   const splits = splitCount(n);
   const levels = Math.max(splits, sizedFor);
   const radius = cellRadius((levels + 1) / 2, levels, room, largest);
-  const places = layOutTree(factorTree(n), splits, room, radius);
-  return { radius, keyframes: countFrom(0, splits).map(() => places) };
+  return { radius, keyframes: [layOutTree(factorTree(n), splits, room, radius)] };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { between, easeOut, type Point } from '../shapes/geometry';
+import { between, easeOut, type Point, tenths } from '../shapes/geometry';
 import { type Pose, poseAt } from './divisionShapes';
 
 /**
@@ -7,52 +7,55 @@ import { type Pose, poseAt } from './divisionShapes';
  */
 export interface TreeMotion {
   radius: number;
+  /** Where the cells stand before any split, and after each one. The last holds for any later. */
   keyframes: Point[][];
   /** The id of the cell that each split divides. */
   parents: number[];
 }
 
-/** The split that makes a cell, counted from 0. The root's is −1. */
-export function birthOf(id: number): number {
-  'worklet';
-  return Math.ceil(id / 2) - 1;
+/** The cell that is dividing: which split it is, counted from 0, and how far that has got. */
+export interface Division extends Pose {
+  split: number;
+  progress: number;
 }
 
-/** A cell that is older than the split under way glides to make room for it. */
-function olderCellAt({ keyframes }: TreeMotion, clock: number, id: number): Point {
-  'worklet';
-  const split = Math.min(Math.floor(clock), keyframes.length - 1);
-  const to = keyframes[Math.min(split + 1, keyframes.length - 1)];
-  return between(keyframes[split][id], to[id], easeOut(Math.min(1, clock - split)));
+export interface TreeFrame {
+  /** By id. Cells that are not yet born are left out. */
+  cells: Point[];
+  division: Division | null;
+  /** As path data. */
+  branches: string;
 }
 
-/** The cell that is dividing, or null between splits. */
-export function dividingAt(motion: TreeMotion, clock: number): Pose | null {
-  'worklet';
-  const split = Math.floor(clock);
-  if (split === clock || split >= motion.parents.length) return null;
-  const after = motion.keyframes[split + 1];
-  const parent = olderCellAt(motion, clock, motion.parents[split]);
-  return poseAt(parent, after[2 * split + 1], after[2 * split + 2], motion.radius, clock - split);
-}
-
-/** Null for a cell that is not yet born. */
-export function cellAt(motion: TreeMotion, clock: number, id: number): Point | null {
-  'worklet';
-  const birth = birthOf(id);
-  if (birth >= clock || birth >= motion.parents.length) return null;
-  if (birth + 1 <= clock) return olderCellAt(motion, clock, id);
-  const pose = dividingAt(motion, clock);
-  return pose && { x: pose.x + (id % 2 === 1 ? -pose.reach : pose.reach), y: pose.y };
-}
-
-export function branchesPath(motion: TreeMotion, clock: number): string {
+function branchesPath(cells: Point[], parents: number[]): string {
   'worklet';
   let path = 'M0 0';
-  for (let id = 1; id <= 2 * motion.parents.length; id++) {
-    const child = cellAt(motion, clock, id);
-    const parent = child && cellAt(motion, clock, motion.parents[birthOf(id)]);
-    if (child && parent) path += `M${parent.x} ${parent.y}L${child.x} ${child.y}`;
+  for (let id = 1; id < cells.length; id++) {
+    const parent = cells[parents[Math.ceil(id / 2) - 1]];
+    path += `M${tenths(parent.x)} ${tenths(parent.y)}L${tenths(cells[id].x)} ${tenths(cells[id].y)}`;
   }
   return path;
+}
+
+export function treeAt({ radius, keyframes, parents }: TreeMotion, clock: number): TreeFrame {
+  'worklet';
+  const split = Math.min(Math.floor(clock), parents.length);
+  const progress = split < parents.length ? clock - split : 0;
+  const before = keyframes[Math.min(split, keyframes.length - 1)];
+  const after = keyframes[Math.min(split + 1, keyframes.length - 1)];
+  // Older cells glide to make room for the two that are being born.
+  const cells = before
+    .slice(0, 2 * split + 1)
+    .map((from, id) => between(from, after[id], easeOut(progress)));
+  if (progress === 0) return { cells, division: null, branches: branchesPath(cells, parents) };
+  const pose = poseAt(
+    cells[parents[split]],
+    after[2 * split + 1],
+    after[2 * split + 2],
+    radius,
+    progress
+  );
+  cells.push({ x: pose.x - pose.reach, y: pose.y }, { x: pose.x + pose.reach, y: pose.y });
+  const division = { x: pose.x, y: pose.y, reach: pose.reach, split, progress };
+  return { cells, division, branches: branchesPath(cells, parents) };
 }

@@ -88,6 +88,22 @@ test('Android cloud backup is off', () => {
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
 });
 
+test('Android neither mirrors the app nor restarts it when a phone is folded', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('android:supportsRtl="false"');
+  const handled = manifest.match(/android:configChanges="([^"]+)"/)[1].split('|');
+  expect(handled).toEqual(
+    expect.arrayContaining(['screenSize', 'screenLayout', 'smallestScreenSize'])
+  );
+});
+
+test('both platforms keep the light theme on a phone set to dark', () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+    /expo_system_ui_user_interface_style"[^>]*>light</
+  );
+  expect(read('ios/PrimeCells/Info.plist')).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light/);
+});
+
 test('iOS has no usage string, and declares no tracking and no collected data', () => {
   const info = read('ios/PrimeCells/Info.plist');
   expect(info).toContain('<string>Prime Cells</string>');

@@ -1,0 +1,221 @@
+import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { palette } from '@/theme';
+
+import {
+  labels,
+  launch,
+  phone,
+  press,
+  setAppState,
+  stored,
+  text,
+  texts,
+  values,
+  wait,
+} from '../support/app';
+
+beforeEach(async () => {
+  await launch();
+  await press('home-chart');
+});
+
+const colorOf = (node) => StyleSheet.flatten(node.props.style).color;
+const crossedOut = () => labels(/^cell-/).filter((label) => label.endsWith('crossed out')).length;
+const keys = (...pressed) => press(...pressed.map((key) => `key-${key}`));
+
+describe('the card under the chart', () => {
+  test('is about the number tapped, in that number’s colour', async () => {
+    await press('cell-91');
+    expect([text('headline'), colorOf(screen.getByTestId('headline'))]).toEqual([
+      '91 is composite',
+      palette.composite,
+    ]);
+    await press('view-composites');
+    expect(text('headline')).toBe('74 composites');
+    await press('cell-97');
+    expect([text('headline'), colorOf(screen.getByTestId('headline'))]).toEqual([
+      '97 is prime',
+      palette.prime,
+    ]);
+  });
+
+  test('steps through the factor pairs and round again, and starts afresh for each number', async () => {
+    const seen = [];
+    await press('cell-12');
+    for (let page = 0; page < 5; page++) {
+      seen.push(...labels('dots'));
+      await press('next-pair');
+    }
+    expect(seen).toEqual([
+      '3 rows of 4',
+      '2 rows of 6',
+      '1 row of 12',
+      '3 rows of 4',
+      '2 rows of 6',
+    ]);
+    await press('cell-36');
+    expect(labels('dots')).toEqual(['6 rows of 6']);
+    await press('back', 'home-chart');
+    expect(text('headline')).toBe('25 primes');
+  });
+});
+
+test('the sieve runs a step a press, answers taps, and ends in the Primes view', async () => {
+  await press('cell-5', 'sieve');
+  expect(text('headline')).toBe('Find the primes');
+  const counts = [crossedOut()];
+  for (let step = 1; step <= 5; step++) {
+    await press('sieve-next');
+    counts.push(crossedOut());
+  }
+  expect(counts).toEqual([0, 49, 65, 71, 74, 74]);
+  await press('cell-91');
+  expect(text('message')).toMatch(/^7 crossed it out/);
+  await press('sieve-next');
+  expect([text('headline'), crossedOut()]).toEqual(['25 primes', 0]);
+  await press('sieve', 'sieve-next', 'view-primes');
+  expect([text('headline'), crossedOut()]).toEqual(['25 primes', 0]);
+});
+
+describe('watching', () => {
+  beforeEach(() => press('view-composites'));
+
+  test('72 divides once every 0.6 s under one steady line, and the ladder keeps step', async () => {
+    await press('cell-72');
+    const line = text('message');
+    expect(values('node-composite')).toEqual([72]);
+    await wait(600);
+    expect(values('node-prime')).toEqual([2]);
+    await wait(600);
+    expect(text('message')).toBe(line);
+    await press('tab-division');
+    for (const rungs of [
+      [2, 2],
+      [2, 2, 2],
+      [2, 2, 2, 3],
+      [2, 2, 2, 3, 3],
+    ]) {
+      expect(values('ladder-divisor')).toEqual(rungs);
+      await wait(600);
+    }
+    expect(text('result')).toBe('72 = 2³ × 3²');
+    expect(texts('gathered')).toEqual(['2³ = 8', '3² = 9']);
+    expect(text('message')).toMatch(/Now you try!$/);
+  });
+
+  test('Pause pauses on a full sentence, and Play goes on', async () => {
+    await press('cell-72');
+    await wait(600);
+    await press('play-pause');
+    await wait(5000);
+    expect([values('node-prime'), text('message')]).toEqual([[2], '72 is even. So 72 = 2 × 36.']);
+    await press('play-pause');
+    await wait(600);
+    expect(values('node-prime')).toEqual([2, 2]);
+  });
+
+  test('the step after Replay gets its full time, and the slow setting doubles it', async () => {
+    await act(() => stored().changeSettings({ animSpeed: 'slow' }));
+    await press('cell-72');
+    await wait(1000);
+    await press('replay');
+    await wait(1100);
+    expect(values('node-prime')).toEqual([]);
+    await wait(100);
+    expect(values('node-prime')).toEqual([2]);
+  });
+
+  test('nothing plays in the background', async () => {
+    await press('cell-72');
+    setAppState('background');
+    await wait(5000);
+    expect(values('node-prime')).toEqual([]);
+    setAppState('active');
+    await wait(600);
+    expect(values('node-prime')).toEqual([2]);
+  });
+
+  test('the product is true at every step, and follows the cells as they part', async () => {
+    await press('cell-12', 'step-forward');
+    expect(text('product')).toBe('12');
+    await wait(400);
+    expect(text('product')).toBe('12 = 2 × 6');
+    const lit = () =>
+      screen.getAllByTestId('power').map((power) => colorOf(power) === palette.prime);
+    expect(lit()).toEqual([false, false]);
+    await press('step-forward');
+    expect(text('product')).toBe('12 = 2 × 6');
+    await wait(400);
+    expect([text('product'), lit()]).toEqual(['12 = 2 × 2 × 3', [true, true]]);
+    expect(text('message')).toBe('6 is even. So 6 = 2 × 3.');
+    await press('step-back');
+    expect(text('product')).toBe('12 = 2 × 6');
+  });
+
+  test('the ladder plays when first opened after the tree has ended, and not again', async () => {
+    await press('cell-12', 'skip', 'tab-tree');
+    expect(values('node-prime')).toEqual([2, 2, 3]);
+    await press('tab-division');
+    expect(values('ladder-divisor')).toEqual([]);
+    await wait(2400);
+    await press('tab-tree', 'tab-division');
+    expect(values('ladder-divisor')).toEqual([2, 2, 3]);
+    expect(screen.getByTestId('skip')).toBeDisabled();
+  });
+
+  test('leaving mid-split stops every timer', async () => {
+    await press('back');
+    await wait(1000);
+    const idle = jest.getTimerCount();
+    await press('home-chart', 'cell-96');
+    await wait(700);
+    expect(jest.getTimerCount()).toBeGreaterThan(idle);
+    await press('back', 'back');
+    await wait(1000);
+    expect(jest.getTimerCount()).toBe(idle);
+  });
+});
+
+describe('Your turn', () => {
+  beforeEach(() => press('view-composites', 'cell-72', 'your-turn'));
+
+  test('a right key chimes, a wrong one buzzes and changes nothing, and nothing is stored', async () => {
+    await keys(6, 5);
+    expect([text('so-far'), phone.heard]).toEqual(['72 = 6 × 12', ['chime', 'buzz']]);
+    expect(screen.queryByTestId('result')).toBeNull();
+    await keys(2, 3, 2);
+    expect(text('result')).toBe('72 = 2³ × 3²');
+    await press('back', 'back');
+    expect(stored().attempts).toEqual([]);
+  });
+
+  test('the child picks a cell, undoes, and keeps each tab’s working while watching', async () => {
+    await keys(6);
+    await press('node-open');
+    await keys(4, 2);
+    await press('undo', 'tab-division');
+    await keys(3);
+    await press('watch');
+    expect(screen.getByTestId('ladder-bottom')).toHaveTextContent('72');
+    await press('your-turn');
+    expect(text('so-far')).toBe('72 = 3 × 24');
+    await press('tab-tree');
+    expect(text('so-far')).toBe('72 = 6 × 4 × 3');
+  });
+
+  test('the ending leads to another way or a harder number, which the chart then shows', async () => {
+    await keys(8, 2, 2, 3);
+    await press('another-way');
+    expect(values('node-open')).toEqual([72]);
+    await keys(9, 3, 2, 2);
+    await press('watch', 'your-turn');
+    expect(values('node-open')).toEqual([72]);
+    await keys(9, 3, 2, 2);
+    await press('next-number');
+    expect(values('node-open')).toEqual([80]);
+    await press('back');
+    expect(labels('dots')).toEqual(['8 rows of 10']);
+  });
+});
