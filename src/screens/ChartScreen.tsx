@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +13,8 @@ import { corner, palette, space } from '@/theme';
 
 export function ChartScreen(): ReactNode {
   const { view, tapped, sieveStep, caption, chooseView, tap, startSieve, next } = useChart();
+  // The dots of a number that opens Factorization fall into place when the child comes back.
+  const inView = useIsFocused();
   const sieving = sieveStep !== null;
   return (
     <Screen
@@ -37,7 +40,7 @@ export function ChartScreen(): ReactNode {
       >
         <ChartCaption
           caption={caption}
-          tapped={tapped !== null}
+          still={tapped === null || !inView}
           nextID={sieving ? 'sieve-next' : 'next-pair'}
           onNext={next}
         />

@@ -15,8 +15,7 @@ import { Dots } from './Dots';
 
 interface ChartCaptionProps {
   caption: Caption;
-  /** Whether it answers a tap on a number. */
-  tapped: boolean;
+  still: boolean;
   nextID: string;
   onNext: () => void;
 }
@@ -36,7 +35,7 @@ const CARD_SHARE = 0.3;
 /** In less than this, the dots would be specks. */
 const SHORTEST_DOTS = 40;
 
-export function ChartCaption({ caption, tapped, nextID, onNext }: ChartCaptionProps): ReactNode {
+export function ChartCaption({ caption, still, nextID, onNext }: ChartCaptionProps): ReactNode {
   const { headline, subject, text, dots, next } = caption;
   const { height, wide, roomy, gap, target } = useViewport();
   const color = COLORS[subject];
@@ -61,7 +60,7 @@ export function ChartCaption({ caption, tapped, nextID, onNext }: ChartCaptionPr
             <Dots
               dots={dots}
               color={COLORS[caption.dotsSubject ?? subject]}
-              still={!tapped}
+              still={still}
               {...size}
             />
           )

@@ -69,7 +69,7 @@ export function ProductRow({ n, bare, terms, testID }: ProductRowProps): ReactNo
                 {' × '}
               </PictureText>
             )}
-            {from === undefined ? (
+            {from === undefined || from === place ? (
               disc
             ) : (
               <Slide places={from - place} radius={radius}>
