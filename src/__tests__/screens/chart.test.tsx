@@ -114,6 +114,9 @@ describe('watching', () => {
     await press('play-pause');
     await wait(600);
     expect(values('node-prime')).toEqual([2, 2]);
+    await press('skip', 'play-pause');
+    await wait(600);
+    expect(values('node-prime')).toEqual([2]);
   });
 
   test('the step after Replay gets its full time, and the slow setting doubles it', async () => {

@@ -77,6 +77,7 @@ test('a hold ends only if its finger is still down, and a held prime shakes', as
   expect(values('node-prime')).toEqual([]);
   act(() => [holdOn(0).onBegin(), holdOn(0).onStart()]);
   expect([values('node-prime'), screen.queryByTestId('shake', HIDDEN)]).toEqual([[2], null]);
+  expect(screen.queryByTestId('hold-ring', HIDDEN)).toBeNull();
   act(() => [holdOn(1).onBegin(), holdOn(1).onStart()]);
   expect(screen.getByTestId('shake', HIDDEN)).toBeTruthy();
 });
@@ -123,6 +124,16 @@ test('a screen reader splits a cell by a double tap, or by an action in plain wo
   fireEvent(screen.getAllByTestId('node-composite')[1], 'accessibilityTap');
   await wait(600);
   expect(values('node-prime')).toEqual([2, 2, 3]);
+});
+
+test('a click with no finger, as TalkBack sends, stands for a hold, and a touch does not', async () => {
+  await press('home-guided', 'start');
+  fireEvent.press(screen.getByTestId('node-composite'), {
+    nativeEvent: { pageX: 1, pageY: 1, timestamp: 1 },
+  });
+  expect(values('node-prime')).toEqual([]);
+  fireEvent.press(screen.getByTestId('node-composite'), { nativeEvent: {} });
+  expect(values('node-prime')).toEqual([2]);
 });
 
 test('a sound that has ended is stopped, which gives other apps their volume back', async () => {

@@ -190,6 +190,7 @@ test('a lesson’s pair counts unless it only stood between changing one number 
     true,
   ]);
   expect(pairCounts(workedOn(halfway), 1)).toBe(true);
+  expect(pairCounts(answered(withNewPair(OPENING_VISIT, [12, 4], 1)), 0)).toBe(false);
   const whole = withNewPair(halfway, [4, 6], 1);
   expect([pairCounts(whole), pairCounts(answered(whole), 0)]).toEqual([false, true]);
   expect(pairCounts(answered(withNewPair(answered(whole), [6, 4])))).toBe(false);

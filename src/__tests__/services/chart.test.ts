@@ -133,8 +133,13 @@ test('each step of the sieve agrees with one worked by brute force', () => {
 
     const { text, dots } = sieveCaption(step, null);
     expect([faultsIn(text), takenBy.has(dots.count)]).toEqual([[], step > 0]);
+    expect([dots.rectangle, dots.count % dots.perRow]).toEqual([true, 0]);
     if (fresh.length > 0)
-      expect(text).toMatch(new RegExp(`^${p} is .*like ${fresh[0]},.*cross out ${fresh.length} `));
+      expect(text).toMatch(
+        new RegExp(
+          `^${p} is .*like ${fresh[0]},.*cross out ${fresh.length} ${p > 2 ? 'more ' : ''}numbers`
+        )
+      );
 
     for (const n of upTo(100, 2)) {
       const tapped = sieveCaption(step, n);
@@ -145,6 +150,8 @@ test('each step of the sieve agrees with one worked by brute force', () => {
           : ['', `see if ${n} stays`];
       expect([sieveLabel(n, step), tapped.dots.count]).toEqual([`${n}${label}`, n]);
       expect(tapped.text).toMatch(start);
+      if (takenBy.has(n))
+        expect(tapped.dots).toEqual({ count: n, perRow: n / takenBy.get(n), rectangle: true });
       expect([tapped.headline, tapped.text].flatMap(faultsIn)).toEqual([]);
     }
     return fresh.length;

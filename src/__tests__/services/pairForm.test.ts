@@ -11,6 +11,12 @@ test('a pair keeps its order, and its label is trimmed or null', () => {
   expect(check('7', '7', '   ')).toEqual({ fields: { a: 7, b: 7, label: null } });
 });
 
+test('each bad number has its own message', () => {
+  const message = 'Type a whole number from 2 to 100.';
+  expect(check('1', '30').problems).toEqual({ a: message });
+  expect(check('20', '101').problems).toEqual({ b: message });
+});
+
 test('a label holds 20 characters as a reader counts them', () => {
   for (const character of ['a', '👩‍👩‍👧', '🇮🇪', 'e\u0301', 'कि']) {
     expect(check('2', '3', character.repeat(20))).toHaveProperty('fields');

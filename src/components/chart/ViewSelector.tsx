@@ -42,13 +42,10 @@ export function ViewSelector(props: ViewSelectorProps): ReactNode {
         >
           {inline ? 'Multiples\nof' : 'Multiples of'}
         </AppText>
-        <Segments
-          label="Multiples"
-          size="lg"
-          segments={MULTIPLES}
-          style={inline && styles.fill}
-          {...props}
-        />
+        {/* Yoga takes a segment's percentage from the view round its track. */}
+        <View style={inline && styles.fill}>
+          <Segments label="Multiples" size="lg" segments={MULTIPLES} {...props} />
+        </View>
       </View>
     </View>
   );

@@ -31,7 +31,8 @@ export const LESSONS: Record<'lcmLesson' | 'gcfLesson', LessonPlan> = {
   },
   gcfLesson: {
     goal: 'gcf',
-    meaning: 'The greatest common factor (GCF, or HCF) is the largest number that goes into both.',
+    meaning:
+      'The greatest common factor (GCF, also called HCF) is the largest number that goes into both.',
     methods: ['factors', 'primes', 'ladder'],
   },
 };
