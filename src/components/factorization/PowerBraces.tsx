@@ -7,7 +7,7 @@ import { splitCount } from '@/services/numbers/factorTree';
 import { powersOf, writePower } from '@/services/numbers/notation';
 import { corner, palette } from '@/theme';
 
-import { TIMES_WIDTH, useTermRadius } from './ProductRow';
+import { TERM_PITCH, TIMES_WIDTH, useTermRadius } from './ProductRow';
 
 interface PowerBracesProps {
   n: number;
@@ -22,7 +22,7 @@ interface PowerBracesProps {
  */
 export function PowerBraces({ n, shown, delay }: PowerBracesProps): ReactNode {
   const radius = useTermRadius(n);
-  const pitch = (2 + TIMES_WIDTH) * radius;
+  const pitch = TERM_PITCH * radius;
   const spanOf = (primes: number): number => primes * pitch - TIMES_WIDTH * radius;
   return (
     <View style={{ width: spanOf(splitCount(n) + 1), height: 1.85 * radius }}>

@@ -21,13 +21,16 @@ export interface Term {
 /** The room for a × sign, in disc radii. */
 export const TIMES_WIDTH = 1.1;
 
+/** From one term's centre to the next, in disc radii. */
+export const TERM_PITCH = 2 + TIMES_WIDTH;
+
 /** The room that a row leaves for what stands before it, such as "72 = ". */
 const LEAD_WIDTH = 76;
 
 /** As large as lets all of n's primes stand in one row. */
 export function useTermRadius(n: number): number {
   const { roomy, wide, zoom, panelWidth } = useViewport();
-  const across = primeFactors(n).length * (2 + TIMES_WIDTH) - TIMES_WIDTH;
+  const across = primeFactors(n).length * TERM_PITCH - TIMES_WIDTH;
   const fitting = (panelWidth - (roomy ? 1.3 : 1) * LEAD_WIDTH * zoom) / across;
   return Math.round(Math.min(fitting, (roomy ? (wide ? 20 : 16) : 13) * zoom));
 }
@@ -90,7 +93,7 @@ function Slide({
   children,
 }: PropsWithChildren<{ places: number; radius: number }>): ReactNode {
   const progress = useEntrance(true, timings.gather, timings.beforeGather);
-  const distance = places * (2 + TIMES_WIDTH) * radius;
+  const distance = places * TERM_PITCH * radius;
   const hop = useAnimatedStyle(() => {
     const share = easeInOut(progress.get());
     const rise = Math.sign(distance) * radius * Math.sin(Math.PI * share);

@@ -7,7 +7,7 @@ import { type RecordFormat, salvageList, timestampSchema } from './salvage';
 
 export const LABEL_LIMIT = 20;
 
-/** Size for 20 of the longest emoji, but not for one letter under thousands of accents. */
+/** Room for 20 of the longest emoji, but not for one letter under thousands of accents. */
 const LABEL_CODE_UNITS = 400;
 
 /** Counts characters as a reader does: a flag or an accented letter is one. */
