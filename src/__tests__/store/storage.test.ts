@@ -154,12 +154,16 @@ describe('writes', () => {
     expect(storage.peek('attempts')).toHaveLength(1);
   });
 
-  test('one goes ahead when a key that was read at launch cannot be read again', async () => {
+  test('one waits for the next when a key that was read at launch cannot be read again', async () => {
     const storage = memoryStorage(released);
     const app = await launch(storage);
     storage.failReads = true;
     await app().saveAttempt(played());
-    expect(storage.peek('attempts')).toHaveLength(released.attempts.length + 1);
+    expect(storage.writes).toEqual([]);
+    storage.failReads = false;
+    await (await launch(storage))().saveAttempt(played());
+    await app().changeSettings({ soundOn: true });
+    expect(storage.peek('attempts')).toHaveLength(released.attempts.length + 2);
   });
 
   test('a change made while an earlier one is being written is kept', async () => {

@@ -57,8 +57,8 @@ export function persistValue<T>(
 
   async function write(): Promise<void> {
     if (unwritten.length === 0) return;
-    await read().catch(() => undefined);
-    if (storedText === undefined && !isCleared()) return;
+    // A key that cannot be read may hold good data, so the edits wait. Clearing needs none of it.
+    if (!isCleared()) await read();
     const edits = new Set(unwritten);
     const text = unwritten.at(-1) === reset ? null : JSON.stringify(value);
     const send = (): Promise<void> =>
