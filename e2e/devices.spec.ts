@@ -37,6 +37,19 @@ test('progress cleared in one tab stays cleared', async ({ child, context }) => 
   expect(await child.stored('attempts')).toMatchObject([{ serial: 1 }]);
 });
 
+test('another tab’s view does not replace the one in front of the child', async ({
+  child,
+  context,
+}) => {
+  await child.tap('home-chart', 'sieve', 'sieve-next');
+  const other = await secondTab(context);
+  await other.tap('home-chart', 'view-mult3');
+  await child.page.bringToFront();
+  await expect.poll(() => child.stored('settings')).toMatchObject({ lastChartView: 'mult3' });
+  await child.tap('sieve-next');
+  await expect(child.el('view-primes')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('an Arabic keypad opens the gate and saves a pair', async ({ child }) => {
   await child.tap('home-grownUps');
   await child.el('gate-answer').fill((await child.gateAnswer()).toLocaleString('ar-EG'));

@@ -23,9 +23,12 @@ interface Chart {
   next: () => void;
 }
 
+const storedView = (): ChartView => useStore.getState().settings.lastChartView;
+
 export function useChart(): Chart {
   const { open } = useAppNavigation();
-  const view = useStore((state) => state.settings.lastChartView);
+  // Read once, so that another browser tab cannot change the view in front of the child.
+  const [view, setView] = useState(storedView);
   const changeSettings = useStore((state) => state.changeSettings);
   const tapped = useStore((state) => state.chartNumber);
   const showOnChart = useStore((state) => state.showOnChart);
@@ -40,7 +43,8 @@ export function useChart(): Chart {
   };
   const chooseView = useLatestCallback((lastChartView: ChartView) => {
     goToSieveStep(null);
-    if (lastChartView !== view) void changeSettings({ lastChartView });
+    setView(lastChartView);
+    if (lastChartView !== storedView()) void changeSettings({ lastChartView });
   });
   const pages = tapped ? tapCaptions(tapped, view) : [viewCaption(view)];
 
