@@ -10,18 +10,26 @@ import { isInForeground, onForegroundChange } from './useInForeground';
 
 export type Outcome = Pick<Attempt, 'numbers' | 'mistakes' | 'completed'>;
 
+/** Gives null while there is nothing worth saving. Switching apps is not `leaving`. */
+type OutcomeNow = (elapsedMs: number, leaving: boolean) => Outcome | null;
+
 interface Recorder {
   begin: () => void;
   /** Saves the attempt and closes it; calling again does nothing. */
-  end: () => Attempt | null;
+  end: (leaving?: boolean) => Attempt | null;
+  /** Stops the clock while something covers the activity. */
+  setCovered: (covered: boolean) => void;
   followForeground: () => void;
 }
 
-function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): Recorder {
+function createRecorder(activity: Activity, outcomeNow: OutcomeNow): Recorder {
+  let covered = false;
   let open: { id: string; startedAt: string; stopwatch: Stopwatch; saved?: string } | null = null;
 
-  function save(): Attempt | null {
-    const outcome = open && outcomeNow();
+  const runClock = (): void => open?.stopwatch.run(isInForeground() && !covered);
+
+  function save(leaving = false): Attempt | null {
+    const outcome = open && outcomeNow(open.stopwatch.elapsedMs(), leaving);
     if (!open || !outcome) return null;
     const { id, startedAt, stopwatch, saved } = open;
     const stars = starsFor(outcome.mistakes, outcome.completed);
@@ -29,7 +37,7 @@ function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): R
       id,
       activity,
       startedAt,
-      durationSec: stopwatch.seconds(),
+      durationSec: Math.round(stopwatch.elapsedMs() / 1000),
       stars,
       ...outcome,
     };
@@ -45,24 +53,25 @@ function createRecorder(activity: Activity, outcomeNow: () => Outcome | null): R
       const stopwatch = startStopwatch(() => performance.now());
       open = { id: newId(), startedAt: new Date().toISOString(), stopwatch };
     },
-    end: () => {
-      const attempt = save();
+    end: (leaving) => {
+      const attempt = save(leaving);
       open = null;
       return attempt;
     },
+    setCovered: (now) => {
+      covered = now;
+      runClock();
+    },
     followForeground: () => {
-      open?.stopwatch.run(isInForeground());
+      runClock();
       // A phone may end the app in the background. A later save replaces this one, by its id.
       if (!isInForeground()) save();
     },
   };
 }
 
-/**
- * Records one attempt between `begin` and `end`, and ends it however the screen is left.
- * `outcomeNow` gives null while there is nothing worth saving.
- */
-export function useAttempt(activity: Activity, outcomeNow: () => Outcome | null): Recorder {
+/** Records one attempt between `begin` and `end`, and ends it however the screen is left. */
+export function useAttempt(activity: Activity, outcomeNow: OutcomeNow): Recorder {
   const latestOutcome = useLatestCallback(outcomeNow);
   const [recorder] = useState(() => createRecorder(activity, latestOutcome));
 
@@ -71,7 +80,7 @@ export function useAttempt(activity: Activity, outcomeNow: () => Outcome | null)
     const unsubscribe = onForegroundChange(recorder.followForeground);
     return () => {
       unsubscribe();
-      recorder.end();
+      recorder.end(true);
     };
   }, [recorder]);
 

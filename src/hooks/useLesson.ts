@@ -1,14 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import {
+  afterPress,
   OPENING_VISIT,
   pairCounts,
+  withAnswerShown,
   withNewPair,
-  workedOn,
 } from '@/services/activities/lessonVisit';
-import type { NumberPair, Place } from '@/services/numbers/numberPair';
+import type { NumberPair } from '@/services/numbers/numberPair';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
 import { type Answers, autoPace, HURRYING_LINE } from '@/services/teaching/lessonSteps';
+import type { PlaybackCommand } from '@/services/teaching/playback';
 
 import { useAttempt } from './useAttempt';
 import { type StepPlayer, useStepPlayer } from './useStepPlayer';
@@ -19,7 +21,7 @@ interface Lesson {
   line: string;
   answers: Answers;
   player: StepPlayer;
-  choosePair: (pair: NumberPair, changed?: Place) => void;
+  choosePair: (pair: NumberPair) => void;
   chooseMethod: (method: Method) => void;
   setPicking: (picking: boolean) => void;
 }
@@ -33,12 +35,18 @@ export function useLesson(activity: keyof typeof LESSONS, stepMs: number): Lesso
   const { lastStep, lineAt, answers } = METHODS[method].workOut(pair[0], pair[1], goal);
   const pace = autoPace(lastStep, stepMs);
   const player = useStepPlayer({ lastStep, stepMs: pace, autoplay: false, covered: picking });
-  if (player.step === lastStep && !visit.answered) setVisit({ ...visit, answered: true });
+  const seen = player.step === lastStep ? withAnswerShown(visit) : visit;
+  if (seen !== visit) setVisit(seen);
 
-  const attempt = useAttempt(activity, () =>
-    pairCounts(visit) ? { numbers: [...pair], mistakes: 0, completed: true } : null
+  const attempt = useAttempt(activity, (stoodMs, leaving) =>
+    pairCounts(visit, stoodMs, leaving)
+      ? { numbers: [...pair], mistakes: 0, completed: true }
+      : null
   );
-  useEffect(() => attempt.begin(), [attempt]);
+  const notePress = (press: PlaybackCommand | 'tab'): void => {
+    if (!visit.started) attempt.begin();
+    setVisit((now) => afterPress(now, press));
+  };
 
   const { send } = player;
   const restart = (next: Method): void =>
@@ -52,22 +60,24 @@ export function useLesson(activity: keyof typeof LESSONS, stepMs: number): Lesso
     player: {
       ...player,
       send: (command) => {
-        setVisit(workedOn);
+        notePress(command);
         send(command);
       },
     },
-    choosePair: (next, changed) => {
-      if (pairCounts(visit, changed)) attempt.end();
+    choosePair: (next) => {
+      setVisit(withNewPair(visit, next, attempt.end() !== null));
       attempt.begin();
-      setVisit(withNewPair(visit, next, changed));
       restart(method);
     },
     chooseMethod: (next) => {
-      setVisit(workedOn);
-      if (next === method) return;
+      if (next === method && visit.started) return;
+      notePress('tab');
       setMethod(next);
       restart(next);
     },
-    setPicking,
+    setPicking: (open) => {
+      setPicking(open);
+      attempt.setCovered(open);
+    },
   };
 }

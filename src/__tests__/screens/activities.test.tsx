@@ -112,10 +112,11 @@ describe('a lesson', () => {
   test('saves each pair once in a visit, with its own time', async () => {
     await press('home-gcfLesson');
     for (const [a, b, seconds] of [
-      [4, 6, 3],
+      [4, 6, 6],
       [8, 15, 10],
-      [6, 4, 1],
-      [9, 12, 5],
+      [6, 4, 7],
+      [10, 20, 4],
+      [9, 12, 2],
     ]) {
       await choose(a, b);
       await wait(seconds * 1000);
@@ -126,7 +127,7 @@ describe('a lesson', () => {
       [8, 15],
       [9, 12],
     ]);
-    expect(stored().attempts.map(({ durationSec }) => durationSec)).toEqual([5, 10, 3]);
+    expect(stored().attempts.map(({ durationSec }) => durationSec)).toEqual([2, 10, 6]);
   });
 
   test('saves nothing untouched, unanswered or answered behind a picker', async () => {

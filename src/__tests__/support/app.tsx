@@ -41,7 +41,10 @@ const bareText = () =>
 
 export async function press(...ids) {
   for (const id of ids) {
-    fireEvent.press(typeof id === 'string' ? screen.getAllByTestId(id).at(-1) : id);
+    const target = typeof id === 'string' ? screen.getAllByTestId(id).at(-1) : id;
+    fireEvent(target, 'touchStart', { nativeEvent: {} });
+    fireEvent(target, 'touchEnd');
+    fireEvent.press(target);
     await wait(60);
     expect(bareText()).toEqual([]);
   }
@@ -62,8 +65,8 @@ function listenTo(emitter, listeners) {
   });
 }
 
-/** Starts the app on Home, on a device with nothing stored. */
-export async function launch() {
+/** A phone with a fake clock and nothing stored. */
+export async function resetPhone() {
   jest.useFakeTimers();
   Object.assign(phone, { sounds: [], heard: [] });
   Audio.Sound.createAsync.mockImplementation(async (file, _status, onStatus) => {
@@ -82,6 +85,11 @@ export async function launch() {
   await stored().clearAttempts();
   await stored().changeSettings(settings());
   for (const { id } of stored().pairs) await stored().deletePair(id);
+}
+
+/** Starts the app on Home. */
+export async function launch() {
+  await resetPhone();
   render(<App />);
   await wait(100);
   await wait(1000);

@@ -1,6 +1,6 @@
 export interface Stopwatch {
   run: (running: boolean) => void;
-  seconds: () => number;
+  elapsedMs: () => number;
 }
 
 /** Starts at once. `nowMs` should be a clock that is never set back. */
@@ -13,6 +13,6 @@ export function startStopwatch(nowMs: () => number): Stopwatch {
       banked = elapsed();
       since = running ? nowMs() : null;
     },
-    seconds: () => Math.round(elapsed() / 1000),
+    elapsedMs: elapsed,
   };
 }

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useViewport } from '@/hooks/useViewport';
 import { suggestPair } from '@/services/activities/suggestPair';
-import type { NumberPair, Place } from '@/services/numbers/numberPair';
+import type { NumberPair } from '@/services/numbers/numberPair';
 import type { SavedPair } from '@/services/records/pairs';
 import { corner, palette, space } from '@/theme';
 
@@ -17,11 +17,13 @@ interface PairChooserProps {
   pair: NumberPair;
   allowed: readonly number[];
   saved: SavedPair[];
-  /** `changed` is given when only one number was chosen. */
-  onChange: (pair: NumberPair, changed?: Place) => void;
+  onChange: (pair: NumberPair) => void;
   /** Tells when the grid of numbers opens and closes. */
   onPicking?: (picking: boolean) => void;
 }
+
+/** The first or the second number of a pair. */
+type Place = 0 | 1;
 
 const PLACES = [
   { testID: 'pick-a', title: 'First number' },
@@ -80,7 +82,7 @@ export function PairChooser({
           onClose={() => choose(null)}
           onChoose={(n) => {
             choose(null);
-            onChange(choosing === 0 ? [n, pair[1]] : [pair[0], n], choosing);
+            onChange(choosing === 0 ? [n, pair[1]] : [pair[0], n]);
           }}
         />
       )}
