@@ -34,6 +34,7 @@ interface GrowingRowProps {
 /** Keeps its newest entries in view as it grows. */
 function GrowingRow({ base, count, met, testID }: GrowingRowProps): ReactNode {
   const row = useRef<ScrollView>(null);
+  const showNewest = (): void => row.current?.scrollToEnd({ animated: false });
   return (
     <TitledList title={`Multiples of ${base}`}>
       <ScrollView
@@ -41,7 +42,8 @@ function GrowingRow({ base, count, met, testID }: GrowingRowProps): ReactNode {
         horizontal
         tabIndex={0}
         testID={testID}
-        onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={showNewest}
+        onLayout={showNewest}
       >
         {countFrom(1, count).map((times) => (
           <NumberChip

@@ -15,9 +15,13 @@ interface PictureLayoutProps extends PropsWithChildren {
   scrollRef?: Ref<ScrollView>;
 }
 
+/** Holds the tallest panel, which is Your turn's, and in an upright window a strip of its picture. */
+const LEAST_HEIGHT = { upright: 420, wide: 256 };
+
 /**
  * A picture with its panel: under it, or beside it in a wide window. `children` are the panel's
- * words and main action, which stay in view. When room is short, the rest scrolls.
+ * words and main action, which stay in view. When room is short the picture scrolls, and when even
+ * the panel cannot fit, the page does. Only styles differ between windows, so turning loses no state.
  */
 export function PictureLayout({
   tabs,
@@ -27,25 +31,31 @@ export function PictureLayout({
   children,
 }: PictureLayoutProps): ReactNode {
   const { wide, gap, gutter, panelWidth } = useViewport();
+  const inPanel = wide && [styles.right, { width: panelWidth }];
   return (
-    <View style={[styles.fill, wide && styles.row, { gap: wide ? gutter : gap }]}>
-      <Scroller ref={scrollRef} style={styles.picture}>
-        {tabs}
-        {!wide && choices}
-        {picture}
-      </Scroller>
-      <View style={[styles.panel, { gap }, wide && { width: panelWidth }]}>
-        {wide && choices && <Scroller style={styles.choices}>{choices}</Scroller>}
-        {children}
+    <Scroller>
+      <View style={[styles.grow, { gap, height: LEAST_HEIGHT[wide ? 'wide' : 'upright'] }]}>
+        {choices && (
+          <Scroller style={[styles.choices, wide && styles.yielding, inPanel]}>{choices}</Scroller>
+        )}
+        <View style={[{ gap }, wide ? [styles.left, { right: panelWidth + gutter }] : styles.grow]}>
+          {tabs}
+          <Scroller ref={scrollRef} style={styles.picture}>
+            {picture}
+          </Scroller>
+        </View>
+        <View style={[styles.panel, { gap }, wide && styles.grow, inPanel]}>{children}</View>
       </View>
-    </View>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  picture: { flex: 1, minHeight: 2 * TARGET },
+  grow: { flexGrow: 1 },
+  left: { position: 'absolute', left: 0, top: 0, bottom: 0 },
+  right: { alignSelf: 'flex-end' },
+  picture: { height: 2 * TARGET },
   panel: { flexShrink: 1, justifyContent: 'space-between' },
-  choices: { flexGrow: 0, flexShrink: 1000, minHeight: TARGET },
+  choices: { flexGrow: 0, flexShrink: 0 },
+  yielding: { flexShrink: 1000, minHeight: TARGET },
 });

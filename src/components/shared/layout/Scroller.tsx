@@ -12,6 +12,7 @@ export function Scroller({
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, gap }}
       {...rest}

@@ -32,6 +32,7 @@ export function Message({
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      nestedScrollEnabled
       style={[styles.message, { minHeight }, style]}
       contentContainerStyle={styles.content}
     >
