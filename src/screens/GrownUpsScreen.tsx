@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { ClearSection } from '@/components/grownUps/ClearSection';
 import { Gate } from '@/components/grownUps/Gate';
 import { PairList } from '@/components/grownUps/PairList';
 import { PrivacySection } from '@/components/grownUps/PrivacySection';
 import { SettingsSection } from '@/components/grownUps/SettingsSection';
+import { AboveKeyboard } from '@/components/shared/layout/AboveKeyboard';
 import { Screen } from '@/components/shared/layout/Screen';
 import { Scroller } from '@/components/shared/layout/Scroller';
 import { useInForeground } from '@/hooks/useInForeground';
@@ -16,14 +16,22 @@ export function GrownUpsScreen(): ReactNode {
   const [unlocked, setUnlocked] = useState(false);
   const inForeground = useInForeground();
   if (unlocked && !inForeground) setUnlocked(false);
-  const { pairs, settings, attempts, savePair, deletePair, changeSettings, clearAttempts } =
-    useStore();
+  const {
+    pairs,
+    settings,
+    attempts,
+    savePair,
+    deletePair,
+    restorePair,
+    changeSettings,
+    clearAttempts,
+  } = useStore();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <AboveKeyboard>
       <Screen title="Grown-ups">
         {unlocked ? (
-          <PairList pairs={pairs} onSave={savePair} onDelete={deletePair}>
+          <PairList pairs={pairs} onSave={savePair} onDelete={deletePair} onRestore={restorePair}>
             <SettingsSection settings={settings} onChange={changeSettings} />
             <ClearSection hasProgress={attempts.length > 0} onClear={clearAttempts} />
             <PrivacySection />
@@ -34,8 +42,6 @@ export function GrownUpsScreen(): ReactNode {
           </Scroller>
         )}
       </Screen>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,12 +1,13 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/shared/accessibility';
 import { Button } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Dialog } from '@/components/shared/layout/Dialog';
 import { AppText } from '@/components/shared/text/AppText';
-import { palette } from '@/theme';
+import { palette, space } from '@/theme';
 
 import { Section } from './Section';
 
@@ -31,7 +32,9 @@ export function ClearSection({ hasProgress, onClear }: ClearSectionProps): React
         testID="clear-progress"
         label="Clear all progress"
         look="quiet"
+        compact
         onPress={() => setAsking(true)}
+        style={styles.ask}
       />
       {asking && (
         <Dialog title="Clear all progress?" onClose={close}>
@@ -40,18 +43,37 @@ export function ClearSection({ hasProgress, onClear }: ClearSectionProps): React
               Every attempt and star will be deleted for good. Saved pairs and settings stay.
             </AppText>
           </Card>
-          <Button
-            testID="confirm"
-            label="Clear progress"
-            look="caution"
-            onPress={() => {
-              onClear();
-              close();
-            }}
-          />
-          <Button testID="cancel" label="Cancel" look="quiet" onPress={close} />
+          <View style={styles.answers}>
+            <Button
+              testID="cancel"
+              label="Cancel"
+              look="quiet"
+              compact
+              onPress={close}
+              style={styles.cancel}
+            />
+            <Button
+              testID="confirm"
+              label="Clear"
+              look="caution"
+              compact
+              onPress={() => {
+                onClear();
+                close();
+              }}
+              style={styles.confirm}
+            />
+          </View>
         </Dialog>
       )}
     </Section>
   );
 }
+
+// The two buttons never share a column, so no taps on one spot can both ask and confirm.
+const styles = StyleSheet.create({
+  ask: { alignSelf: 'flex-start', maxWidth: '55%' },
+  confirm: { width: '30%' },
+  answers: { flexDirection: 'row', gap: space.sm, padding: space.xs },
+  cancel: { flex: 1 },
+});

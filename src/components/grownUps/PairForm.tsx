@@ -73,7 +73,9 @@ export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormP
           label="Cancel editing"
           look="quiet"
           pressRule="shifts"
+          compact
           onPress={onCancel}
+          style={styles.cancel}
         />
       )}
     </>
@@ -83,4 +85,6 @@ export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormP
 const styles = StyleSheet.create({
   numbers: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1 },
+  // A row slides into its place, so it keeps clear of the rows' buttons.
+  cancel: { alignSelf: 'flex-start', maxWidth: '60%' },
 });

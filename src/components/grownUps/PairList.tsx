@@ -1,30 +1,50 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import { IconButton } from '@/components/shared/controls/Buttons';
-import { CardBottom, CardRow, CardTop } from '@/components/shared/layout/Card';
+import { CardBottom, CardTop } from '@/components/shared/layout/Card';
 import { AppText } from '@/components/shared/text/AppText';
-import { PairLabel } from '@/components/shared/text/PairLabel';
-import type { PairFields, SavedPair } from '@/services/records/pairs';
+import { whyNotSaved } from '@/services/records/pairForm';
+import { type PairFields, type SavedPair, withDeleted } from '@/services/records/pairs';
 import { palette } from '@/theme';
 
 import { PairForm } from './PairForm';
+import { PairRow } from './PairRow';
 import { SectionTitle } from './Section';
 
 interface PairListProps extends PropsWithChildren {
   pairs: SavedPair[];
   onSave: (fields: PairFields, edited?: SavedPair) => void;
   onDelete: (id: string) => void;
+  onRestore: (pair: SavedPair, followers: SavedPair[]) => void;
 }
 
 /** The page's one scrolling list: the form, the saved pairs, and then `children`. */
-export function PairList({ pairs, onSave, onDelete, children }: PairListProps): ReactNode {
+export function PairList({
+  pairs,
+  onSave,
+  onDelete,
+  onRestore,
+  children,
+}: PairListProps): ReactNode {
   const list = useRef<FlatList>(null);
   const [editedId, setEditedId] = useState<string | null>(null);
-  const edited = pairs.find(({ id }) => id === editedId);
+  const [rowsAtDeletion, setRowsAtDeletion] = useState<SavedPair[]>([]);
+  const [refusals, setRefusals] = useState<Record<string, string | undefined>>({});
+  const rows = withDeleted(pairs, rowsAtDeletion);
+  // Deleting the pair in the form leaves the form open, or the rows under it would slide.
+  const edited = rows.find(({ id }) => id === editedId);
+
+  const remove = useLatestCallback((id: string) => {
+    setRowsAtDeletion(rows);
+    onDelete(id);
+  });
+  const undo = useLatestCallback((pair: SavedPair) => {
+    const problem = whyNotSaved(pairs, pair);
+    setRefusals({ ...refusals, [pair.id]: problem });
+    if (!problem) onRestore(pair, rows.slice(rows.indexOf(pair) + 1));
+  });
 
   const form = (
     <>
@@ -42,7 +62,7 @@ export function PairList({ pairs, onSave, onDelete, children }: PairListProps): 
             setEditedId(null);
           }}
         />
-        {pairs.length === 0 && (
+        {rows.length === 0 && (
           <AppText testID="pairs-empty" color={palette.muted}>
             No saved pairs yet. Pairs that you add show up in the lessons.
           </AppText>
@@ -54,13 +74,22 @@ export function PairList({ pairs, onSave, onDelete, children }: PairListProps): 
   return (
     <FlatList
       ref={list}
-      data={pairs}
+      data={rows}
       initialNumToRender={7}
       keyboardShouldPersistTaps="handled"
       // Android would take the keyboard from a field that has scrolled out of view.
       removeClippedSubviews={false}
       ListHeaderComponent={form}
-      renderItem={({ item }) => <PairRow pair={item} onEdit={setEditedId} onDelete={onDelete} />}
+      renderItem={({ item }) => (
+        <PairRow
+          pair={item}
+          deleted={!pairs.includes(item)}
+          problem={refusals[item.id]}
+          onEdit={setEditedId}
+          onDelete={remove}
+          onUndo={undo}
+        />
+      )}
       ListFooterComponent={
         <>
           <CardBottom />
@@ -70,39 +99,3 @@ export function PairList({ pairs, onSave, onDelete, children }: PairListProps): 
     />
   );
 }
-
-interface PairRowProps {
-  pair: SavedPair;
-  onEdit: (id: string) => void;
-  onDelete: (id: string) => void;
-}
-
-function PairRow({ pair: { id, a, b, label }, onEdit, onDelete }: PairRowProps): ReactNode {
-  return (
-    <CardRow>
-      <View style={styles.words}>
-        <AppText size="md" bold>
-          {a} and {b}
-        </AppText>
-        {label && <PairLabel>{label}</PairLabel>}
-      </View>
-      <IconButton
-        testID={`edit-${a}-${b}`}
-        aria-label={`Edit ${a} and ${b}`}
-        icon={Pencil}
-        pressRule="shifts"
-        onPress={() => onEdit(id)}
-      />
-      <IconButton
-        testID={`delete-${a}-${b}`}
-        aria-label={`Delete ${a} and ${b}`}
-        icon={Trash}
-        color={palette.caution}
-        pressRule="shifts"
-        onPress={() => onDelete(id)}
-      />
-    </CardRow>
-  );
-}
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

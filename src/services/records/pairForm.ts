@@ -9,6 +9,17 @@ export type PairProblems = Partial<Record<keyof PairFields | 'pair', string>>;
 
 export type PairCheck = { fields: PairFields } | { problems: PairProblems };
 
+/** Why the list cannot take these numbers, as a new pair or as the one with `ownId`. */
+export function whyNotSaved(
+  pairs: SavedPair[],
+  fields: PairFields,
+  ownId?: string
+): string | undefined {
+  if (isDuplicate(pairs, fields, ownId)) return 'This pair is already saved.';
+  const full = pairs.length >= PAIR_LIMIT && !pairs.some(({ id }) => id === ownId);
+  return full ? `You can save up to ${PAIR_LIMIT} pairs. Delete one first.` : undefined;
+}
+
 /** Checks what was typed for a new pair, or for the one with `editedId`. */
 export function checkPairDraft(draft: PairDraft, pairs: SavedPair[], editedId?: string): PairCheck {
   const a = readFactorable(draft.a);
@@ -22,11 +33,6 @@ export function checkPairDraft(draft: PairDraft, pairs: SavedPair[], editedId?: 
   if (a === null || b === null || problems.label) return { problems };
 
   const fields = { a, b, label: label || null };
-  if (isDuplicate(pairs, fields, editedId)) {
-    return { problems: { pair: 'This pair is already saved.' } };
-  }
-  if (!editedId && pairs.length >= PAIR_LIMIT) {
-    return { problems: { pair: `You can save up to ${PAIR_LIMIT} pairs. Delete one first.` } };
-  }
-  return { fields };
+  const pair = whyNotSaved(pairs, fields, editedId);
+  return pair ? { problems: { pair } } : { fields };
 }

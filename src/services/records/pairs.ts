@@ -42,10 +42,28 @@ export function isDuplicate(pairs: SavedPair[], { a, b }: PairFields, ownId?: st
   return pairs.some((other) => other.id !== ownId && isSamePair([a, b], [other.a, other.b]));
 }
 
-/** Adds the pair, or replaces the one with its id. A duplicate changes nothing. */
-export function withPair(pairs: SavedPair[], pair: SavedPair): SavedPair[] {
+const sameIn = (pairs: SavedPair[], { id }: SavedPair): SavedPair | undefined =>
+  pairs.find((pair) => pair.id === id);
+
+/**
+ * Replaces the pair with this id, or else adds it: before the first of its `followers` that is in
+ * the list, or at the end. A duplicate changes nothing.
+ */
+export function withPair(
+  pairs: SavedPair[],
+  pair: SavedPair,
+  followers: SavedPair[] = []
+): SavedPair[] {
   if (isDuplicate(pairs, pair, pair.id)) return pairs;
-  return pairs.some(({ id }) => id === pair.id)
-    ? pairs.map((other) => (other.id === pair.id ? pair : other))
-    : [...pairs, pair];
+  if (sameIn(pairs, pair)) return pairs.map((other) => (other.id === pair.id ? pair : other));
+  const place = pairs.findIndex((other) => sameIn(followers, other));
+  return place < 0 ? [...pairs, pair] : [...pairs.slice(0, place), pair, ...pairs.slice(place)];
+}
+
+/** Today's pairs, with those of an `earlier` list that have since been deleted still in their places. */
+export function withDeleted(pairs: SavedPair[], earlier: SavedPair[]): SavedPair[] {
+  return [
+    ...earlier.map((pair) => sameIn(pairs, pair) ?? pair),
+    ...pairs.filter((pair) => !sameIn(earlier, pair)),
+  ];
 }

@@ -6,6 +6,8 @@ export interface PairsSlice {
   pairs: SavedPair[];
   savePair: (fields: PairFields, edited?: SavedPair) => Promise<void>;
   deletePair: (id: string) => Promise<void>;
+  /** Puts a deleted pair back as it was, ahead of the pairs that followed it. */
+  restorePair: (pair: SavedPair, followers: SavedPair[]) => Promise<void>;
 }
 
 export function pairsSlice(persistence: Persistence, newId: () => string): PairsSlice {
@@ -23,5 +25,7 @@ export function pairsSlice(persistence: Persistence, newId: () => string): Pairs
     },
     deletePair: (id) =>
       persistence.edit('pairs', (pairs) => pairs.filter((pair) => pair.id !== id)),
+    restorePair: (pair, followers) =>
+      persistence.edit('pairs', (pairs) => withPair(pairs, pair, followers)),
   };
 }
