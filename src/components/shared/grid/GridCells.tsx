@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
-import {
-  type GestureResponderEvent,
-  StyleSheet,
-  Text,
-  type TextStyle,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { type GestureResponderEvent, StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import { countFrom, LARGEST } from '@/services/numbers/range';
 import { palette, textSize, typeface } from '@/theme';
 
 import { FIXED_SIZE } from '../text/AppText';
 import { COLUMNS } from './gridShapes';
+import { useGridKeys } from './useGridKeys';
 
 type CellStyles = Record<'plain' | 'filled' | 'disabled', TextStyle>;
 
@@ -20,7 +14,6 @@ type CellStyles = Record<'plain' | 'filled' | 'disabled', TextStyle>;
 export function cellStyles(pitch: number, shrink = 1): CellStyles {
   const fontSize = Math.max(Math.min(textSize.sm, pitch * 0.54), pitch * 0.42);
   const cell = {
-    flex: 1,
     textAlign: 'center',
     fontFamily: typeface.regular,
     fontSize: Math.round(fontSize * shrink),
@@ -40,12 +33,14 @@ interface GridCellProps {
   idPrefix: string;
   label: string;
   disabled: boolean;
+  tabStop: boolean;
   style: TextStyle;
-  onPress: (n: number, event?: GestureResponderEvent) => void;
-  onTouch: (n: number) => void;
+  /** A click or a screen reader's double tap. A phone's touches go to the grid's own Pressable. */
+  onActivate: (n: number, event?: GestureResponderEvent) => void;
+  onTouch: (n: number | null) => void;
 }
 
-interface GridCellsProps extends Pick<GridCellProps, 'idPrefix' | 'onPress' | 'onTouch'> {
+interface GridCellsProps extends Pick<GridCellProps, 'idPrefix' | 'onActivate' | 'onTouch'> {
   enabled: readonly number[];
   filled: readonly number[];
   labelOf: (n: number) => string;
@@ -58,10 +53,11 @@ const ROWS = countFrom(0, COLUMNS - 1).map((row) =>
 );
 
 export function GridCells(props: GridCellsProps): ReactNode {
-  const { idPrefix, labelOf, usual, threeDigits, onPress, onTouch } = props;
+  const { idPrefix, labelOf, usual, threeDigits, onActivate, onTouch } = props;
   const enabled = new Set(props.enabled);
   const filled = new Set(props.filled);
-  return ROWS.map((row) => (
+  const { tabStop, handlers } = useGridKeys(props.filled[0] ?? props.enabled[0]);
+  const rows = ROWS.map((row) => (
     <View key={row[0]} style={styles.row}>
       {row.map((n) => {
         const look = !enabled.has(n) ? 'disabled' : filled.has(n) ? 'filled' : 'plain';
@@ -73,47 +69,53 @@ export function GridCells(props: GridCellsProps): ReactNode {
             idPrefix={idPrefix}
             label={labelOf(n)}
             disabled={look === 'disabled'}
+            tabStop={look !== 'disabled' && n === (tabStop ?? n)}
             style={style}
-            onPress={onPress}
+            onActivate={onActivate}
             onTouch={onTouch}
           />
         );
       })}
     </View>
   ));
+  return (
+    <View {...handlers} style={styles.fill}>
+      {rows}
+    </View>
+  );
 }
 
 /**
- * The whole square is the target, because the circle is smaller than a fingertip. It is a bare
- * Text, not a Pressable, because one switch of view can redraw 99 of them.
+ * The whole square is the target, because the circle is smaller than a fingertip. A hundred
+ * Pressables are slow to build, and a bare Text neither updates its label on iOS nor takes
+ * Android's click.
  */
-function GridCell({
-  n,
-  idPrefix,
-  label,
-  disabled,
-  style,
-  onPress,
-  onTouch,
-}: GridCellProps): ReactNode {
-  const touch: Pick<ViewProps, 'onTouchStart'> = {
-    onTouchStart: disabled ? undefined : () => onTouch(n),
+function GridCell(props: GridCellProps): ReactNode {
+  const { n, idPrefix, label, disabled, tabStop, style, onActivate, onTouch } = props;
+  const activation = !disabled && {
+    onClick: (event: GestureResponderEvent) => {
+      event.stopPropagation();
+      onActivate(n, event);
+    },
+    onAccessibilityTap: () => onActivate(n),
   };
   return (
-    <Text
+    <View
+      accessible
       role="button"
       testID={`${idPrefix}-${n}`}
       aria-label={label}
       aria-disabled={disabled || undefined}
-      {...FIXED_SIZE}
-      suppressHighlighting
-      onPress={disabled ? undefined : (event) => onPress(n, event)}
-      {...touch}
-      style={style}
+      tabIndex={tabStop ? 0 : -1}
+      onTouchStart={() => onTouch(disabled ? null : n)}
+      {...activation}
+      style={styles.fill}
     >
-      {n}
-    </Text>
+      <Text {...FIXED_SIZE} style={style}>
+        {n}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, fill: { flex: 1 } });

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useTapGuard } from '@/hooks/usePress';
@@ -33,15 +33,28 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
   const { pitch, idPrefix, filled, tone, marked, labelOf, onPress, children } = props;
   const enabled = props.enabled ?? CHART_NUMBERS;
   const [touched, setTouched] = useState<number | null>(null);
+  // A quick tap can end before the render that its start asked for.
+  const lastTouched = useRef<number>(null);
   const guard = useTapGuard();
   const side = pitch * COLUMNS;
   const untouch = (): void => setTouched(null);
+  const touch = (n: number | null): void => {
+    lastTouched.current = n;
+    setTouched(n);
+  };
   const press = useLatestCallback((n: number, event?: GestureResponderEvent) =>
     guard(event, () => onPress(n))
   );
 
   return (
-    <View style={{ width: side, height: side }} onTouchEnd={untouch} onTouchCancel={untouch}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={(event) => lastTouched.current && press(lastTouched.current, event)}
+      onTouchEnd={untouch}
+      onTouchCancel={untouch}
+      style={{ width: side, height: side }}
+    >
       <GridCircles pitch={pitch} circled={props.circled ?? enabled} filled={filled} tone={tone} />
       {children}
       {marked && (
@@ -57,16 +70,16 @@ export function HundredGrid(props: HundredGridProps): ReactNode {
         labelOf={labelOf}
         usual={cellStyles(pitch)}
         threeDigits={cellStyles(pitch, 0.86)}
-        onPress={press}
-        onTouch={setTouched}
+        onActivate={press}
+        onTouch={touch}
       />
       {touched && (
         <SwollenCircle n={touched} pitch={pitch} tone={filled.includes(touched) ? tone : null} />
       )}
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { borderWidth: 3, borderRadius: 10, borderColor: palette.ink },
+  mark: { borderWidth: 3, borderRadius: 10, borderColor: palette.ink, pointerEvents: 'none' },
 });

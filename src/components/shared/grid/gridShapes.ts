@@ -6,6 +6,13 @@ export const COLUMNS = 10;
 
 export type FillTone = 'prime' | 'composite' | 'accent';
 
+export interface GridKeys {
+  /** The one cell that Tab stops at; without it, every cell. */
+  tabStop?: number;
+  /** A browser's key and focus handlers, which React Native's types do not have. */
+  handlers?: object;
+}
+
 export const circleRadius = (pitch: number): number => pitch * 0.46;
 
 export function cellCenter(n: number, pitch: number): Point {
