@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, type AccessibilityProps, Platform, type ViewProps } from 'react-native';
 
@@ -10,18 +11,23 @@ export const imageProps = (label: string): ViewProps => ({
   'aria-label': label,
 });
 
-/** React Native 0.81 maps `aria-live` on a View but not on a Text; this works on both. */
-const LIVE_REGION = { accessibilityLiveRegion: 'polite' } as const;
+/**
+ * React Native 0.81 maps `aria-live` on a View but not on a Text; this works on both. Fabric would
+ * hand a collapsable view's children to its parent, and leave the region empty.
+ */
+const LIVE_REGION = { accessibilityLiveRegion: 'polite', collapsable: false } as const;
 
 /**
  * Has a screen reader say `text` whenever it changes. Spread the result on the element that shows
  * it: Android and browsers speak a live region, while iOS has to be asked.
  */
 export function useAnnouncement(text: string | undefined): typeof LIVE_REGION {
+  // iOS speaks an announcement whichever screen sends it.
+  const inFront = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== 'ios' || !text) return;
+    if (Platform.OS !== 'ios' || !text || !inFront) return;
     AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-  }, [text]);
+  }, [text, inFront]);
   return LIVE_REGION;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   type DimensionValue,
+  Platform,
   type StyleProp,
   StyleSheet,
   View,
@@ -61,6 +62,9 @@ interface SegmentButtonProps<Value> extends SharedProps<Value> {
   among: number;
 }
 
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
   const { segment, chosen, among, onChange, role = 'tab', size } = props;
   const { value, label, testID, spoken } = segment;
@@ -70,7 +74,7 @@ function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
   return (
     <Tappable
       testID={testID}
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={spoken}
       {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
       onPress={() => onChange(value)}
