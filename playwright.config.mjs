@@ -7,7 +7,7 @@ const PORT = Number(process.env.E2E_PORT ?? 4318);
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 90_000,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

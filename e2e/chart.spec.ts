@@ -25,7 +25,7 @@ test('in every frame of a switch, just the white numerals have a filled circle',
   await page.evaluate(() => {
     window.seen = new Set();
     const look = () => {
-      const cells = [...document.querySelectorAll('[data-testid^=cell-]')];
+      const cells = [...document.querySelectorAll('[data-testid^=cell-] > *')];
       const white = cells.filter((cell) => getComputedStyle(cell).color === 'rgb(255, 255, 255)');
       const circles = document
         .querySelector('[data-testid=grid-fill]')

@@ -144,10 +144,12 @@ test.describe('holding in Pick Composites', () => {
     await child.holdFully(`tile-${n}`);
     await expect(child.el('message')).toContainText(`${n} is already prime`);
     await expect(child.el('shake')).toHaveCount(1);
+    await child.frames();
+    expect(await child.labels(`tile-${n}`)).toEqual([`${n}`]);
     await expect(child.el('mistakes')).toHaveText('Mistakes: 0');
   });
 
-  test('a second tap puts a tile down, and a short hold neither picks up nor drops', async ({
+  test('a second tap puts a tile down, a slow one picks it up, and a short hold drops nothing', async ({
     child,
     page,
   }) => {
@@ -158,10 +160,8 @@ test.describe('holding in Pick Composites', () => {
     await child.place(composites[0]);
     await child.tap(`tile-${n}`, `tile-${n}`);
     expect(await child.labels(`tile-${n}`)).toEqual([`${n}`]);
-    await child.hold(`tile-${n}`, 500);
-    await page.waitForTimeout(100);
-    expect(await child.labels(`tile-${n}`)).toEqual([`${n}`]);
-    await child.tap(`tile-${n}`);
+    await child.hold(`tile-${n}`, 420);
+    await expect(child.el(`tile-${n}`)).toHaveAccessibleName(`${n}, picked up`);
     await child.hold(`placed-${composites[0]}`, 500);
     await page.waitForTimeout(100);
     expect(await child.labels(`tile-${n}`)).toEqual([`${n}, picked up`]);

@@ -64,9 +64,26 @@ test('each pair that was asked for and answered is one attempt', async ({ child 
   expect(await child.stored('attempts')).toMatchObject([
     { numbers: [12, 18], stars: 3, completed: true },
   ]);
+});
+
+test('a pair that was read is saved, and pairs that were only passed through are not', async ({
+  child,
+  page,
+}) => {
+  const saved = async () => (await child.stored('attempts')).map(({ numbers }) => `${numbers}`);
+  await page.clock.install();
+  await child.restart();
+  await child.tap('home-gcfLesson', 'pick-b', 'choose-30');
+  await page.clock.fastForward(8000);
+  await child.choose(8, 15);
+  await child.tap('back');
+  expect(await saved()).toEqual(['8,15', '12,30']);
+
+  await child.tap('home-gcfLesson', 'pick-a', 'choose-63', 'pick-a', 'choose-64', 'back');
+  expect(await saved()).toEqual(['64,18', '8,15', '12,30']);
 
   await child.tap('home-gcfLesson');
-  for (const a of [4, 6, 8, 9]) await child.choose(a, 2 * a);
+  await child.burst('pick-for-me', 22, 200);
   await child.tap('back', 'home-progress');
   await expect(child.el('count-gcfLesson')).toHaveText('4 attempts');
 });

@@ -109,7 +109,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
         for (let taps = 0; taps < 3; taps++) await child.hold(point, 0);
       },
     ],
-    [4, () => child.doubleTap(control(), pick([40, 150]))],
+    [4, () => child.burst(control(), 2, pick([40, 150]))],
     [3, () => child.hold(anywhere(), 0)],
     [26, makeHeadway],
     [8, () => child.carry([move()], 2).then(() => child.lift())],

@@ -53,7 +53,7 @@ test('on a classroom screen, pictures stand beside their words and are large', a
     child
       .el(id)
       .first()
-      .evaluate((el) => parseFloat(getComputedStyle(el).fontSize));
+      .evaluate((el) => parseFloat(getComputedStyle(el.firstElementChild ?? el).fontSize));
   await child.tap('home-chart', 'cell-91');
   expect((await box('dots')).x).toBeGreaterThan((await box('cell-100')).x);
   expect((await box('dots')).height).toBeGreaterThan(250);
@@ -99,3 +99,39 @@ test('turning the window keeps the child’s work', async ({ child, page }) => {
   await child.keys(2);
   await expect(child.el('so-far')).toHaveText('72 = 2 × 3 × 12');
 });
+
+test('turning a tablet keeps a picker open, the lesson working and the LCM in view', async ({
+  child,
+  page,
+}) => {
+  await page.setViewportSize(SIZES.tablet);
+  await child.tap('home-lcmLesson', 'pick-a', 'choose-99', 'pick-b');
+  await page.setViewportSize(classroom);
+  await expect.poll(async () => (await child.center('choose-100')).x).toBeGreaterThan(820);
+  await child.tap('choose-100', 'play-pause');
+  await expect.poll(() => child.el('chip-plain').count()).toBeGreaterThan(2);
+  await child.tap('skip');
+  await page.setViewportSize(SIZES.tablet);
+  await child.frames();
+  for (const row of [0, 1])
+    await expect(child.el('chip-answer').nth(row)).toBeInViewport({ ratio: 0.95 });
+});
+
+for (const viewport of [
+  { width: 512, height: 256 },
+  { width: 640, height: 256 },
+]) {
+  test(`zoomed to ${viewport.width}×256, the page scrolls to Your turn’s keys`, async ({
+    child,
+    page,
+  }) => {
+    await child.factorize(58);
+    await child.tap('your-turn', 'key-2');
+    await page.setViewportSize(viewport);
+    await child.frames();
+    await expect(child.el('key-prime')).not.toBeInViewport({ ratio: 0.99 });
+    await child.el('tab-tree').hover();
+    await page.mouse.wheel(0, 1000);
+    await expect(child.el('key-prime')).toBeInViewport({ ratio: 0.99 });
+  });
+}

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { expect } from '@playwright/test';
 
 import { prime, primesOf } from './maths';
@@ -9,10 +7,16 @@ const NUMBER_WORDS = (
   'fifteen sixteen seventeen eighteen nineteen twenty'
 ).split(' ');
 
-const DOUBLE_TAP_MS = 520;
-
-/** These take every tap, so a test presses them as fast as it can. */
-const STAYS_PUT = /^(back|step-.*|key-.*|undo|next-pair|play-pause)$/;
+/** Runs in the page. Puts the clock of input events forward, so that a pause costs a test no time. */
+function installEventClock() {
+  const { get } = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  window.pausedMs = 0;
+  Object.defineProperty(MouseEvent.prototype, 'timeStamp', {
+    get() {
+      return (window.stoppedAt ?? get.call(this)) + window.pausedMs;
+    },
+  });
+}
 
 /** Uses the app as a child does: with real touches, sent through the browser's input pipeline. */
 export class Child {
@@ -22,6 +26,7 @@ export class Child {
   }
 
   static async on(page) {
+    await page.addInitScript(installEventClock);
     return new Child(page, await page.context().newCDPSession(page));
   }
 
@@ -50,43 +55,37 @@ export class Child {
     return this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
   }
 
-  /** Waits until a tap here would not be taken for the second half of a double tap. */
-  async aim(point) {
-    const { at, time } = this.lastTap ?? {};
-    const near = at && Math.hypot(at.x - point.x, at.y - point.y) < 52;
-    if (near) await sleep(Math.max(0, time + DOUBLE_TAP_MS - Date.now()));
+  /** Lets enough time pass that the next tap starts a new burst. */
+  pause(ms = 1000) {
+    return this.page.evaluate((pause) => (window.pausedMs += pause), ms);
   }
 
   async tap(...ids) {
     for (const id of ids) {
-      await this.el(id).scrollIntoViewIfNeeded();
-      const at = await this.center(id);
-      if (!STAYS_PUT.test(id)) await this.aim(at);
+      await this.pause();
       await this.el(id).tap();
-      this.lastTap = { at, time: Date.now() };
     }
   }
 
-  /** Two taps on one spot, whatever comes to be under the second. */
-  async doubleTap(id, apartMs = 120) {
+  /** Taps one spot several times, whatever comes to be under the finger. */
+  async burst(id, count, apartMs) {
     const at = await this.center(id);
-    await this.aim(at);
-    // The touches carry their own times, so that a busy machine cannot stretch the gap.
-    const start = Date.now() / 1000;
-    for (const after of [0, apartMs / 1000]) {
-      await this.cdp.send('Input.dispatchTouchEvent', {
-        type: 'touchStart',
-        touchPoints: [at],
-        timestamp: start + after,
-      });
-      await this.cdp.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-        timestamp: start + after + 0.02,
-      });
-      await sleep(apartMs);
+    await this.pause();
+    // The clock moves only by the pauses, so that a busy machine cannot stretch them.
+    await this.page.evaluate(() => (window.stoppedAt = new Event('now').timeStamp));
+    for (let tap = 0; tap < count; tap++) {
+      await this.page.touchscreen.tap(at.x, at.y);
+      await this.frames();
+      await this.pause(apartMs);
     }
-    this.lastTap = { at, time: Date.now() };
+    await this.page.evaluate(() => delete window.stoppedAt);
+  }
+
+  /** Waits until what the last action changed has been drawn. */
+  frames() {
+    return this.page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
+    );
   }
 
   /** Skips to the end of what is playing, unless it is there already. */

@@ -16,7 +16,8 @@ import { useSounds } from './useSounds';
 
 export interface PracticeActions {
   chooseMethod: (method: FactorMethod) => void;
-  press: (key: PracticeKey) => void;
+  /** A key that is `repeated` in a burst of taps is never a miss. */
+  press: (key: PracticeKey, repeated: boolean) => void;
   choose: (id: number) => void;
   undo: () => void;
   restart: () => void;
@@ -47,8 +48,9 @@ export function usePractice(n: number): YourTurnState {
   const update = (next: Practice): void => setWorkings({ ...workings, [next.method]: next });
 
   // The keys keep one handler each, so that a press does not redraw them all.
-  const press = useLatestCallback((key: PracticeKey) => {
+  const press = useLatestCallback((key: PracticeKey, repeated: boolean) => {
     const next = pressKey(practice, key);
+    if (repeated && next.answer?.verdict === 'wrong') return;
     if (next.answer) play(next.answer.verdict);
     update(next);
   });

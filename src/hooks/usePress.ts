@@ -1,18 +1,29 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
-import { isStrayTap, notePress, noteShift, pressCount, type Tap } from '@/services/input/tapGuard';
+import {
+  type GuardedControl,
+  latestPress,
+  type PressRule,
+  takePress,
+  type Tap,
+} from '@/services/input/tapGuard';
 
-/**
- * `shifts` is for a control whose press moves rows or empties a form, and `always` for one that no
- * double tap may hold up.
- */
-export type PressRule = 'shifts' | 'always';
+import { keepFocus } from './keepFocus';
 
 export interface PressProps {
   onPress: (event?: GestureResponderEvent) => void;
   onAccessibilityTap: () => void;
 }
+
+export interface PressDetails {
+  /** Given only when a finger or a mouse made the press. */
+  touch?: GestureResponderEvent;
+  /** Whether the same burst of taps has just pressed this control. */
+  repeated: boolean;
+}
+
+type Action = (press: PressDetails) => void;
 
 /** Null for a press by keyboard or screen reader. A browser counts no clicks for those. */
 function tapOf(event?: GestureResponderEvent): Tap | null {
@@ -22,28 +33,28 @@ function tapOf(event?: GestureResponderEvent): Tap | null {
   return { x, y, timeMs: timestamp ?? event.timeStamp };
 }
 
-type Action = (touch?: GestureResponderEvent) => void;
-
-/**
- * Runs a press's action unless it is the stray half of a double tap. The action gets the event only
- * when a finger or a mouse made it.
- */
+/** Runs a press's action unless it is a stray tap. A change of `job` makes it a new control. */
 export function useTapGuard(
-  rule?: PressRule
+  rule?: PressRule,
+  job?: string
 ): (event: GestureResponderEvent | undefined, action: Action) => void {
-  const [pressCountAtMount] = useState(pressCount);
+  const control = useRef<GuardedControl>({});
+  useLayoutEffect(() => {
+    control.current = { broughtBy: latestPress() };
+  }, [job]);
+
   return (event, action) => {
     const tap = tapOf(event);
-    if (tap && rule !== 'always' && isStrayTap(tap, pressCountAtMount)) return;
-    notePress(tap);
-    if (rule === 'shifts') noteShift();
-    action(tap ? event : undefined);
+    const kind = takePress(tap, control.current, rule);
+    if (kind === 'stray') return;
+    keepFocus();
+    action({ touch: tap ? event : undefined, repeated: kind === 'repeat' });
   };
 }
 
 /** The guarded handlers of a Pressable. */
-export function usePress(action: Action, rule?: PressRule): PressProps {
-  const guard = useTapGuard(rule);
+export function usePress(action: Action, rule?: PressRule, job?: string): PressProps {
+  const guard = useTapGuard(rule, job);
   return {
     onPress: (event) => guard(event, action),
     // Without this, VoiceOver would send a touch, which could be taken for a stray one.

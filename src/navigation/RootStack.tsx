@@ -4,6 +4,7 @@ import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { afterPaint } from '@/hooks/afterPaint';
+import { keepFocus } from '@/hooks/keepFocus';
 import { ErrorScreen } from '@/screens/ErrorScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { noteShift } from '@/services/input/tapGuard';
@@ -20,6 +21,11 @@ const NO_SWIPE = { gestureEnabled: false };
 const sorting = (): ComponentType => require('@/screens/SortingScreen').SortingScreen;
 const lesson = (): ComponentType => require('@/screens/LessonScreen').LessonScreen;
 
+function noteNewScreen(): void {
+  noteShift('rows');
+  keepFocus();
+}
+
 /** Every screen but Home runs its code on first use. */
 export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
   // Every activity animates, so that is made ready while the child is still choosing a tile.
@@ -29,7 +35,7 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
       linking={linking}
       documentTitle={{ enabled: false }}
       onReady={onReady}
-      onStateChange={noteShift}
+      onStateChange={noteNewScreen}
     >
       <Stack.Navigator
         screenOptions={{

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as factorStory from '@/services/teaching/factorStory';
 
+import { upTo } from '../../../e2e/support/maths';
+import { pair } from '../../../e2e/support/samples';
 import { launch, phone, press, setAppState, stored, text, wait } from '../support/app';
 
 beforeEach(launch);
@@ -28,7 +30,7 @@ test('the hardware back button saves one unfinished attempt', async () => {
 test('a burst of presses opens one screen, and a burst on Back leaves one', async () => {
   const burst = async (id) => {
     const button = screen.getByTestId(id);
-    await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+    await act(async () => [1, 2].forEach(() => fireEvent(button, 'accessibilityTap')));
   };
   await burst('home-chart');
   await press('view-composites');
@@ -78,13 +80,43 @@ describe('Grown-ups', () => {
     expect(screen.queryByTestId('pair-a')).toBeNull();
   });
 
-  test('an edit keeps the pair’s id and the date it was made', async () => {
+  async function enterWith(pairs) {
+    await act(() => Promise.all(pairs.map((saved) => stored().restorePair(saved, []))));
     await press('home-grownUps');
     type('gate-answer', answer());
     await press('gate-submit');
-    type('pair-a', 20);
-    type('pair-b', 30);
+  }
+
+  async function add(a, b) {
+    type('pair-a', a);
+    type('pair-b', b);
     await press('pair-save');
+  }
+
+  test('Undo brings deleted pairs back whole and in their places, in any order', async () => {
+    const pairs = [pair(20, 30, 'Monday'), pair(4, 6), pair(8, 12)];
+    await enterWith(pairs);
+    await press('delete-20-30', 'delete-4-6', 'delete-8-12');
+    await add(9, 15);
+    for (const row of [0, 1, 0]) await press(screen.getAllByTestId('undo-delete')[row]);
+    expect(stored().pairs).toEqual([...pairs, expect.objectContaining({ a: 9 })]);
+  });
+
+  test.each([
+    [[100, 2], 'This pair is already saved.'],
+    [[3, 4], 'You can save up to 100 pairs. Delete one first.'],
+  ])('after %j has taken a deleted pair’s place, Undo says: %s', async (numbers, words) => {
+    await enterWith([...upTo(100, 2).map((n) => pair(n, 100)), pair(2, 2)]);
+    await press('delete-2-100');
+    await add(...numbers);
+    const { pairs } = stored();
+    await press('undo-delete');
+    expect([text('pair-problem'), stored().pairs]).toEqual([words, pairs]);
+  });
+
+  test('an edit keeps the pair’s id and the date it was made', async () => {
+    await enterWith([]);
+    await add(20, 30);
     const [before] = stored().pairs;
     await wait(5000);
     await press('edit-20-30');

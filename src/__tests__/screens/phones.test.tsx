@@ -1,12 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { notePress } from '@/services/input/tapGuard';
-
 import { prime } from '../../../e2e/support/maths';
-import { launch, phone, press, splitBothNumbers, values, views, wait } from '../support/app';
+import { launch, phone, press, splitBothNumbers, text, values, views, wait } from '../support/app';
 
 beforeEach(launch);
 
@@ -107,7 +112,9 @@ test.each([
     await press(...presses);
     const shown = screen.getByTestId(id);
     expect(
-      [shown, ...ancestorsOf(shown)].some(({ props }) => props.accessibilityLiveRegion === 'polite')
+      [shown, ...ancestorsOf(shown)].some(
+        ({ props }) => props.accessibilityLiveRegion === 'polite' && props.collapsable === false
+      )
     ).toBe(true);
     expect(announce.mock.calls.some(([said]) => said === words)).toBe(Platform.OS === 'ios');
   }
@@ -148,49 +155,69 @@ test('a sound that has ended is stopped, which gives other apps their volume bac
   expect(chime.stopAsync).toHaveBeenCalledTimes(1);
 });
 
-describe('a second touch', () => {
-  // Each test starts its touches' clock again.
-  beforeEach(() => notePress(null));
-  async function touch(id, timestamp, pageX = 100) {
-    fireEvent.press(screen.getByTestId(id), { nativeEvent: { pageX, pageY: 100, timestamp } });
-    await wait(60);
-  }
-  const chosen = (id) => screen.getByTestId(id).props.accessibilityState.selected;
+test('a cell is a View that takes Android’s click and VoiceOver’s double tap', async () => {
+  await press('home-chart');
+  const cells = screen.getAllByTestId(/^cell-/);
+  expect(new Set(cells.map(({ type, props }) => `${type} ${props.tabIndex}`))).toEqual(
+    new Set(['View 0'])
+  );
+  fireEvent(cells[3], 'click', { nativeEvent: { target: 1 }, stopPropagation: jest.fn() });
+  expect(text('headline')).toBe('4 is composite');
+  fireEvent(cells[4], 'accessibilityTap');
+  expect(text('headline')).toBe('5 is prime');
+});
 
-  test.each([
-    ['soon and near is ignored', 1500, 148, false],
-    ['later acts', 1501, 100, true],
-    ['further off acts', 1100, 149, true],
-  ])('on a new screen, %s', async (_, timestamp, pageX, acts) => {
-    await touch('home-chart', 1000);
-    await touch('view-mult2', timestamp, pageX);
-    expect(chosen('view-mult2')).toBe(acts);
-  });
+test('a touch on a number that a picker does not offer chooses nothing', async () => {
+  await press('home-guided', 'pick-a', 'choose-7', 'close');
+  expect(text('pick-a')).toBe('12');
+});
 
-  test('acts on a control that stayed, on Back, and from VoiceOver', async () => {
-    await touch('home-chart', 1000);
-    await touch('view-mult2', 2000);
-    await touch('view-mult3', 2100);
-    expect(chosen('view-mult3')).toBe(true);
-    await touch('back', 2200);
-    await touch('home-chart', 2300);
-    expect(screen.queryByTestId('back')).toBeNull();
-    fireEvent(screen.getByTestId('home-chart'), 'accessibilityTap');
-    await press('back');
-    await touch('home-chart', 3000);
-    await touch('back', 3100);
-    expect(screen.getByTestId('home-chart')).toBeOnTheScreen();
-  });
+test('only the screen in front speaks', async () => {
+  await press('home-chart', 'view-composites', 'cell-6', 'your-turn', 'key-2');
+  const said = [];
+  AccessibilityInfo.announceForAccessibilityWithOptions = (words) => said.push(words);
+  await press('next-number');
+  expect(said).toEqual(Platform.OS === 'ios' ? [expect.stringMatching(/^What goes into/)] : []);
+});
 
-  test('is ignored on a control that the first brought, or on a form’s button', async () => {
-    await press('home-chart');
-    await touch('sieve', 1000);
-    await touch('sieve-next', 1100);
-    expect(screen.getByTestId('headline')).toHaveTextContent('Find the primes');
-    await press('back', 'home-grownUps');
-    fireEvent.changeText(screen.getByTestId('gate-answer'), '1');
-    await touch('gate-submit', 2000);
-    await touch('gate-submit', 2100);
-    expect(screen.getByTestId('gate-answer-problem')).toHaveTextContent(/^That is not it/);
-  });
+test('a tab has a role that its platform’s screen reader knows, and is selected', async () => {
+  await press('home-chart');
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  expect(screen.getByRole(role, { name: 'Primes', selected: true })).toBeOnTheScreen();
+});
+
+test('a tap that rolls off a region’s view is judged where it began', async () => {
+  await SCREENS['Guided step 3']();
+  await press('leaf-a');
+  const shared = screen.getByTestId('region-shared');
+  const touch = { pageX: 180, pageY: 300, timestamp: 1e6, locationX: 24, locationY: 24 };
+  fireEvent(shared, 'touchStart', { nativeEvent: touch });
+  fireEvent.press(shared, { nativeEvent: { ...touch, locationX: 180, locationY: 300 } });
+  expect(shared).toHaveAccessibleName('Shared: 3');
+});
+
+test('Grown-ups makes room for the keyboard, and takes it all back', async () => {
+  await press('home-grownUps');
+  const page = () => screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  const keyboard = (change, screenY) =>
+    act(async () => {
+      const name = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${change}`;
+      DeviceEventEmitter.emit(name, { endCoordinates: { screenY } });
+    });
+  await act(() =>
+    page().props.onLayout({ persist: jest.fn(), nativeEvent: { layout: { y: 0, height: 900 } } })
+  );
+  await keyboard('Show', 600);
+  expect(styleOf(page()).paddingBottom).toBe(300);
+  await keyboard('Hide', 852);
+  expect(styleOf(page()).paddingBottom).toBe(0);
+});
+
+test('a dialog turns with an iPad', async () => {
+  await press('home-privacy');
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toEqual([
+    'portrait',
+    'portrait-upside-down',
+    'landscape',
+  ]);
 });

@@ -72,6 +72,7 @@ export function ChartCaption({ caption, still, nextID, onNext }: ChartCaptionPro
           <Button
             key={nextID}
             testID={nextID}
+            nextToDo
             label={next}
             compact
             onPress={onNext}

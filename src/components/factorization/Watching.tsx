@@ -46,6 +46,7 @@ export function Watching({
   const yourTurn = onYourTurn && (
     <Button
       testID="your-turn"
+      nextToDo
       label="Your turn"
       compact={!roomy}
       onPress={() => onYourTurn(method)}

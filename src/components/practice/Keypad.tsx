@@ -12,7 +12,7 @@ import { corner, palette, space } from '@/theme';
 interface KeypadProps {
   numbers: readonly number[];
   canUndo: boolean;
-  onKey: (key: PracticeKey) => void;
+  onKey: (key: PracticeKey, repeated: boolean) => void;
   onUndo: () => void;
 }
 
@@ -25,7 +25,8 @@ export function Keypad({ numbers, canUndo, onKey, onUndo }: KeypadProps): ReactN
     <Tappable
       key={n}
       testID={`key-${n}`}
-      onPress={() => onKey(n)}
+      nextToDo={n === numbers[0]}
+      onPress={({ repeated }) => onKey(n, repeated)}
       style={[styles.key, styles.number]}
     >
       <AppText bold size="xl" mostGrowth={TITLE_GROWTH} color={palette.accentDark}>
@@ -50,7 +51,7 @@ export function Keypad({ numbers, canUndo, onKey, onUndo }: KeypadProps): ReactN
         {numbers.slice(TOP_ROW).map(key)}
         <Tappable
           testID="key-prime"
-          onPress={() => onKey('prime')}
+          onPress={({ repeated }) => onKey('prime', repeated)}
           style={[styles.key, styles.prime, { paddingLeft: gap / 2, paddingRight: gap / 2 }]}
         >
           <AppText bold size="md" centered mostGrowth={1} color={palette.onFill}>

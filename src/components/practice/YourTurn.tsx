@@ -108,6 +108,7 @@ export function YourTurn({ practice, actions, stepMs, onNextNumber }: YourTurnPr
             )}
             <Button
               testID="next-number"
+              nextToDo
               label="Next number"
               compact
               onPress={onNextNumber}

@@ -48,6 +48,7 @@ export function RoundResult({ attempt, onPlayAgain, onHome }: RoundResultProps):
         />
         <Button
           testID="play-again"
+          nextToDo
           label="Play again"
           compact
           onPress={onPlayAgain}

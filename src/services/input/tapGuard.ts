@@ -4,34 +4,71 @@ export interface Tap {
   timeMs: number;
 }
 
-const DOUBLE_TAP_MS = 500;
-const DOUBLE_TAP_REACH = 48;
+/** `rows` stands for anything that moves or covers controls; `dialog` for a dialog that closed. */
+type Shift = 'rows' | 'dialog';
 
-let count = 0;
-let last: Tap | null = null;
-let shifted = false;
-
-/** A control notes this as it appears, to tell later whether the last tap brought it there. */
-export const pressCount = (): number => count;
-
-/** Says that the last press moved controls, or covered or uncovered them. */
-export function noteShift(): void {
-  shifted = true;
+/** A press that acted. */
+interface Press {
+  timeMs: number;
+  shifts: Set<Shift>;
 }
 
-/** Whether this is the second half of a double tap, on a control that the first half put there. */
-export function isStrayTap(tap: Tap, pressCountAtMount: number): boolean {
+export interface GuardedControl {
+  /** The last press before the control appeared, or got its present job. */
+  broughtBy?: Press;
+  pressedBy?: Press;
+}
+
+/**
+ * `shifts` is for a control whose press moves rows or empties a form. `back` is for the title bar's
+ * Back, which stands in one place on every screen.
+ */
+export type PressRule = 'shifts' | 'back';
+
+const BURST_GAP_MS = 500;
+const BURST_REACH = 48;
+const LONGEST_GUARD_MS = 1000;
+
+let lastTap: Tap | null = null;
+/** The presses of the burst that is under way. */
+let burst: Press[] = [];
+
+export const latestPress = (): Press | undefined => burst.at(-1);
+
+/** Says what the last press did to the controls. */
+export function noteShift(shift: Shift): void {
+  latestPress()?.shifts.add(shift);
+}
+
+function continuesBurst({ x, y, timeMs }: Tap): boolean {
   return (
-    last !== null &&
-    (shifted || pressCountAtMount === count) &&
-    tap.timeMs - last.timeMs <= DOUBLE_TAP_MS &&
-    Math.hypot(tap.x - last.x, tap.y - last.y) <= DOUBLE_TAP_REACH
+    lastTap !== null &&
+    timeMs - lastTap.timeMs <= BURST_GAP_MS &&
+    Math.hypot(x - lastTap.x, y - lastTap.y) <= BURST_REACH
   );
 }
 
-/** `tap` is null for a press by keyboard or screen reader. */
-export function notePress(tap: Tap | null): void {
-  count++;
-  last = tap;
-  shifted = false;
+function brought(press: Press, control: GuardedControl, rule?: PressRule): boolean {
+  if (rule === 'back') return press.shifts.has('dialog');
+  return press === control.broughtBy || press.shifts.size > 0;
+}
+
+/**
+ * A tap is `stray` on a control that its own burst brought there, and a `repeat` on one that the
+ * burst has just pressed. `tap` is null for a press by keyboard or screen reader.
+ */
+export function takePress(
+  tap: Tap | null,
+  control: GuardedControl,
+  rule?: PressRule
+): 'first' | 'repeat' | 'stray' {
+  if (!tap || !continuesBurst(tap)) burst = [];
+  lastTap = tap;
+  if (!tap) return 'first';
+  const recent = burst.filter(({ timeMs }) => tap.timeMs - timeMs <= LONGEST_GUARD_MS);
+  if (recent.some((press) => brought(press, control, rule))) return 'stray';
+  const repeat = burst.length > 0 && latestPress() === control.pressedBy;
+  control.pressedBy = { timeMs: tap.timeMs, shifts: new Set(rule === 'shifts' ? ['rows'] : []) };
+  burst = [...recent, control.pressedBy];
+  return repeat ? 'repeat' : 'first';
 }

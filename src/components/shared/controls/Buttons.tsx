@@ -8,24 +8,40 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { type PressRule, usePress } from '@/hooks/usePress';
+import { type PressDetails, usePress } from '@/hooks/usePress';
 import { useViewport } from '@/hooks/useViewport';
+import type { PressRule } from '@/services/input/tapGuard';
 import { corner, palette, pressedLook, space } from '@/theme';
 
 import { AppText, TITLE_GROWTH } from '../text/AppText';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress: () => void;
+  onPress: (press: PressDetails) => void;
   pressRule?: PressRule;
+  /** Names what a press does, where that can change under the finger. */
+  job?: string;
+  /** Takes a browser's focus when the focused control goes. */
+  nextToDo?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** What every control shares: a thumb-sized target that shrinks a little when pressed. */
-export function Tappable({ onPress, pressRule, style, ...rest }: TappableProps): ReactNode {
+export function Tappable({
+  onPress,
+  pressRule,
+  job,
+  nextToDo,
+  style,
+  ...rest
+}: TappableProps): ReactNode {
   const { target } = useViewport();
-  const press = usePress(() => {
-    if (!rest.disabled) onPress();
-  }, pressRule);
+  const press = usePress(
+    (details) => {
+      if (!rest.disabled) onPress(details);
+    },
+    pressRule,
+    job
+  );
   return (
     <Pressable
       role="button"
@@ -35,6 +51,7 @@ export function Tappable({ onPress, pressRule, style, ...rest }: TappableProps):
         style,
         pressed && pressedLook,
       ]}
+      {...(nextToDo && { dataSet: { nextToDo } })}
       {...press}
       {...rest}
     />
@@ -59,6 +76,7 @@ export function Button({ label, look = 'main', compact, style, ...rest }: Button
   const { fill, ink } = LOOKS[rest.disabled ? 'disabled' : look];
   return (
     <Tappable
+      job={label}
       style={[styles.button, compact && styles.compact, { backgroundColor: fill }, style]}
       {...rest}
     >
@@ -91,7 +109,7 @@ export function IconButton({
   const { zoom, roomy } = useViewport();
   const ink = rest.disabled ? palette.faint : color;
   return (
-    <Tappable {...rest}>
+    <Tappable job={label} {...rest}>
       <Icon size={Math.ceil(24 * zoom)} color={ink} />
       {label && (
         <AppText size="xs" mostGrowth={TITLE_GROWTH} bold={roomy} centered color={ink}>

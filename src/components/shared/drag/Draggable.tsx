@@ -9,7 +9,7 @@ import { corner, palette } from '@/theme';
 
 import { holdAction } from '../accessibility';
 import { centeredAt, type Point } from '../shapes/geometry';
-import { pieceFace, SHORT_TAPS_ONLY } from './pieceProps';
+import { pieceFace, tapsUpTo } from './pieceProps';
 import { type PiecePose, useDrag } from './useDrag';
 import type { Board } from './useDragBoard';
 
@@ -32,7 +32,7 @@ export interface DraggableProps extends PropsWithChildren {
  */
 export function Draggable(props: DraggableProps): ReactNode {
   const { board, piece, home, size, pickedUp, label, testID, hold, children } = props;
-  const { gesture, pose, inAir, tap } = useDrag(board, piece, home, hold !== undefined);
+  const { gesture, pose, inAir, tap } = useDrag(board, piece, home, hold?.holdMs ?? Infinity);
   const press = usePress(tap);
   const place = centeredAt(home, size);
   const face = {
@@ -50,7 +50,7 @@ export function Draggable(props: DraggableProps): ReactNode {
           aria-label={pickedUp ? `${label}, picked up` : label}
           accessibilityHint={pickedUp ? 'Puts it down.' : 'Picks it up. Then choose where it goes.'}
           {...press}
-          {...(hold && { ...holdAction(hold), ...SHORT_TAPS_ONLY })}
+          {...(hold && { ...holdAction(hold), ...tapsUpTo(hold.holdMs) })}
           style={place}
         />
       </GestureDetector>

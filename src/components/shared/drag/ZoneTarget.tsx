@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { type NativeTouchEvent, Pressable, type PressableProps } from 'react-native';
 
 import { usePress } from '@/hooks/usePress';
@@ -25,13 +25,14 @@ export function ZoneTarget({
   label,
   testID,
 }: ZoneTargetProps): ReactNode {
-  const press = usePress((event) => {
-    if (!event) return onTap(zoneAt(circles, center));
-    // A browser's click calls them offsetX and offsetY.
-    const at: Partial<NativeTouchEvent & Pick<MouseEvent, 'offsetX' | 'offsetY'>> =
-      event.nativeEvent;
-    const x = center.x - size.width / 2 + Number(at.locationX ?? at.offsetX);
-    const y = center.y - size.height / 2 + Number(at.locationY ?? at.offsetY);
+  // Android locates a release in whichever view the finger has rolled onto, so the start is used.
+  const start = useRef<Partial<NativeTouchEvent>>({});
+  const press = usePress(({ touch }) => {
+    if (!touch) return onTap(zoneAt(circles, center));
+    // A browser gives no location with a touch, but an offset with its click.
+    const click = touch.nativeEvent as Partial<Pick<MouseEvent, 'offsetX' | 'offsetY'>>;
+    const x = center.x - size.width / 2 + Number(start.current.locationX ?? click.offsetX);
+    const y = center.y - size.height / 2 + Number(start.current.locationY ?? click.offsetY);
     onTap(zoneAt(circles, { x, y }));
   });
   const role: PressableProps = label
@@ -42,6 +43,9 @@ export function ZoneTarget({
       testID={testID}
       {...role}
       {...press}
+      onTouchStart={({ nativeEvent }) => {
+        start.current = nativeEvent;
+      }}
       style={centeredAt(center, size.width, size.height)}
     />
   );

@@ -11,11 +11,8 @@ export const pieceFace = (raised?: boolean): StyleProp<ViewStyle> => [
   raised && styles.raised,
 ];
 
-/** A press that lasts longer was a hold, however early it was let go. */
-export const LONGEST_TAP_MS = 350;
-
-/** A Pressable that has a long press does not count one as a press, so an early release does nothing. */
-export const SHORT_TAPS_ONLY: PressableProps = {
-  delayLongPress: LONGEST_TAP_MS,
+/** A Pressable that has a long press does not count one as a press. */
+export const tapsUpTo = (delayLongPress: number): PressableProps => ({
+  delayLongPress,
   onLongPress: () => undefined,
-};
+});

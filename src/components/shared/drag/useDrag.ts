@@ -9,7 +9,6 @@ import { springs } from '@/theme';
 
 import type { Point } from '../shapes/geometry';
 import { type Grip, moveGrip, takeGrip } from './grips';
-import { LONGEST_TAP_MS } from './pieceProps';
 import type { Board } from './useDragBoard';
 import { zoneAt } from './zones';
 
@@ -42,7 +41,7 @@ export function useDrag(
   board: Board,
   piece: number,
   { x: homeX, y: homeY }: Point,
-  holdable: boolean
+  longestTapMs: number
 ): Drag {
   const { circles, aim, grips } = board;
   const inForeground = useInForeground();
@@ -55,7 +54,7 @@ export function useDrag(
     endedAt.current = performance.now();
     if (!onBoard.current) return;
     if (travelled) board.release(piece, zoneAt(circles, { x: homeX + x, y: homeY + y }));
-    else if (!holdable || pressMs <= LONGEST_TAP_MS) board.toggle(piece);
+    else if (pressMs < longestTapMs) board.toggle(piece);
   });
   const tap = useLatestCallback(() => {
     if (performance.now() - endedAt.current > CLICK_ECHO_MS) board.toggle(piece);

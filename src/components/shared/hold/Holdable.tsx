@@ -7,7 +7,7 @@ import { usePress } from '@/hooks/usePress';
 import { TARGET } from '@/theme';
 
 import { holdOnActivate } from '../accessibility';
-import { pieceFace, SHORT_TAPS_ONLY } from '../drag/pieceProps';
+import { pieceFace, tapsUpTo } from '../drag/pieceProps';
 import { centeredAt, type Point } from '../shapes/geometry';
 import { HoldFeedback } from './HoldFeedback';
 
@@ -19,11 +19,14 @@ interface HoldableProps extends HoldOptions, PropsWithChildren {
   onTap?: () => void;
 }
 
+/** A press that lasts longer was meant as a hold, however early it was let go. */
+const LONGEST_TAP_MS = 350;
+
 /** As in Draggable, the target lies under the picture, and only the picture is raised. */
 export function Holdable(props: HoldableProps): ReactNode {
   const { center, size, label, testID, onTap, children, ...options } = props;
   const hold = useHold(options);
-  const press = usePress((touch) => (touch ? onTap?.() : hold.complete()));
+  const press = usePress(({ touch }) => (touch ? onTap?.() : hold.complete()));
   return (
     <>
       <GestureDetector gesture={hold.gesture}>
@@ -33,7 +36,7 @@ export function Holdable(props: HoldableProps): ReactNode {
           aria-label={label}
           {...press}
           {...holdOnActivate(hold)}
-          {...SHORT_TAPS_ONLY}
+          {...tapsUpTo(LONGEST_TAP_MS)}
           style={centeredAt(center, Math.max(TARGET, size))}
         />
       </GestureDetector>

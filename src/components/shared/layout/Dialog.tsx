@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, type ModalProps, Pressable, StyleSheet, View } from 'react-native';
 
 import { usePress } from '@/hooks/usePress';
 import { useViewport } from '@/hooks/useViewport';
@@ -22,6 +22,13 @@ interface DialogProps extends PropsWithChildren {
 
 const SHORT_WINDOW = 540;
 
+/** A Modal allows only portrait by default. An iPhone is still held upright by the app's own list. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
+
 /** The app's one modal. A tap outside, Escape and Android's back button all close it. */
 export function Dialog({ title, onClose, testID, fill, children }: DialogProps): ReactNode {
   const { columnWidth, insets, gap, roomy, height } = useViewport();
@@ -36,8 +43,8 @@ export function Dialog({ title, onClose, testID, fill, children }: DialogProps):
   };
 
   useLayoutEffect(() => {
-    noteShift();
-    return noteShift;
+    noteShift('rows');
+    return () => noteShift('dialog');
   }, []);
 
   return (
@@ -45,6 +52,7 @@ export function Dialog({ title, onClose, testID, fill, children }: DialogProps):
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onClose}
     >

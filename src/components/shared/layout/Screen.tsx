@@ -47,7 +47,7 @@ function TitleBar({ title, action }: ScreenFrameProps): ReactNode {
         aria-label="Back"
         icon={ChevronLeft}
         color={palette.ink}
-        pressRule="always"
+        pressRule="back"
         onPress={back}
       />
       <AppText heading={1} size={roomy ? 'xl' : 'lg'} mostGrowth={TITLE_GROWTH} style={styles.fill}>

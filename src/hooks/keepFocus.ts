@@ -1,0 +1,2 @@
+/** A phone moves its own focus when the focused view goes. */
+export function keepFocus(): void {}
