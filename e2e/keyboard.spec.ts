@@ -26,8 +26,10 @@ test('the keyboard alone runs the dots, the sieve and Your turn, wins a round an
 }) => {
   const key = (...ids) => pressByKeyboard(child, ...ids);
   await key('home-chart', 'cell-29', 'next-pair');
-  await expect(child.el('message')).toContainText('Rows of 3 leave 2 over');
-  await key('sieve', 'sieve-next');
+  await expect(child.el('message')).toContainText('2 is not a factor of 29');
+  await key('big-dots', 'next-pair', 'close');
+  await expect(child.el('message')).toContainText('3 is not a factor of 29');
+  await key('sieve', 'sieve-next', 'sieve-next');
   await expect(child.el('cell-4')).toHaveAccessibleName('4, crossed out');
 
   await key('view-composites', 'cell-36', 'your-turn', 'key-6', 'node-open', 'key-3');

@@ -29,7 +29,7 @@ for (const apartMs of [80, 400]) {
     test('on the Chart tile choose no view, and on Finish open nothing', async ({ child }) => {
       const { x, y } = await child.center('home-chart');
       await child.burst({ x: x + 40, y: y - 55 }, 2, apartMs);
-      await expect(child.el('headline')).toHaveText('25 primes');
+      await expect(child.el('grid-count')).toHaveText('25 primes');
       expect(await child.stored('settings')).toBeNull();
       await child.tap('back');
       await child.reachDiagram(4, 4);
@@ -153,7 +153,10 @@ test('a double tap on a button that gets a new job takes one step', async ({ chi
   await child.tap('sieve');
   await child.burst('sieve-next', 2, 150);
   await expect(child.el('headline')).toHaveText('Keep 2');
-  await child.tap('sieve-next', 'sieve-next', 'sieve-next');
+  await child.tap(...Array(6).fill('sieve-next'));
+  await child.burst('sieve-next', 2, 150);
+  await expect(child.el('headline')).toHaveText('49 is crossed out');
+  await child.tap('sieve-next', 'sieve-next');
   await child.burst('sieve-next', 2, 150);
   await expect(child.el('sieve-next')).toHaveText('Done');
 });

@@ -97,7 +97,7 @@ test('Next number goes on without the chart, and leaving in mid-split stores not
   expect(await child.values('node-open')).toEqual([6]);
   await expect(page).toHaveURL(/n=6$/);
   await child.tap('key-3', 'back');
-  await expect(child.el('message')).toContainText('6 dots make 2 rows of 3');
+  await expect(child.el('message')).toContainText('6 dots make 2 equal rows of 3');
   expect(await child.stored('attempts')).toBeNull();
 });
 

@@ -1,12 +1,12 @@
 /**
- * Runs in the page. A browser has no setting that enlarges text alone, so this doubles it as a
+ * Runs in the page. A browser has no setting that enlarges text alone, so this does it as a
  * phone would: except in pictures and title bars, whose text is marked with how far it may grow.
  */
-export function enlargeText() {
+export function enlargeText(scale = 2) {
   const enlarge = () => {
     for (const el of document.querySelectorAll('[style*="font-size"]')) {
       if (el.closest('svg') || el.dataset.enlarged === el.style.fontSize) continue;
-      el.style.fontSize = `${(el.dataset.mostGrowth ?? 2) * parseFloat(el.style.fontSize)}px`;
+      el.style.fontSize = `${Math.min(el.dataset.mostGrowth ?? scale, scale) * parseFloat(el.style.fontSize)}px`;
       el.dataset.enlarged = el.style.fontSize;
     }
   };

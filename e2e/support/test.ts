@@ -27,7 +27,8 @@ export const test = base.extend({
 
 export const SIZES = {
   short: { width: 320, height: 496 },
-  small: { width: 320, height: 568 },
+  small: { width: 320, height: 548 },
+  compact: { width: 360, height: 616 },
   medium: { width: 375, height: 667 },
   phone: { width: 390, height: 844 },
   smallWide: { width: 568, height: 320 },

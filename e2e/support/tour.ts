@@ -45,9 +45,13 @@ export const TOUR = {
       await child.tap(`cell-${n}`);
       await stop(`chart-primes-${n}`);
     }
-    await child.tap('next-pair', 'next-pair', 'next-pair');
+    await child.tap('big-dots', 'next-pair');
+    await stop('chart-large-97');
+    await child.tap(...Array(11).fill('next-pair'), 'close');
     await stop('chart-primes-97-last');
-    await child.tap('cell-96', 'next-pair', 'next-pair', 'next-pair', 'next-pair', 'next-pair');
+    await child.tap('cell-96', 'big-dots', ...Array(6).fill('next-pair'));
+    await stop('chart-large-96');
+    await child.tap('close');
     await stop('chart-primes-96-last');
     for (const k of thorough ? [3, 11] : [3]) {
       await child.tap(`view-mult${k}`);
@@ -61,11 +65,11 @@ export const TOUR = {
 
   async sieve(child, stop) {
     await child.tap('home-chart', 'sieve');
-    for (let step = 0; step < 5; step++) {
+    for (let step = 0; step < 11; step++) {
       await stop(`sieve-${step}`);
       await child.tap('sieve-next');
     }
-    await stop('sieve-5');
+    await stop('sieve-end');
     await child.tap('cell-91');
     await stop('sieve-91');
   },

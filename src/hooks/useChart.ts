@@ -1,26 +1,33 @@
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { isComposite } from '@/services/numbers/primes';
 import { LAST_SIEVE_STEP } from '@/services/numbers/sieve';
-import { tapCaptions, viewCaption } from '@/services/teaching/chartText';
 import { type ChartView, opensFactorization } from '@/services/teaching/chartViews';
-import type { Caption } from '@/services/teaching/dots';
-import { sieveCaption } from '@/services/teaching/sieveText';
+import { tapCaptions, viewCaptions } from '@/services/text/chartText';
+import type { Caption } from '@/services/text/dotsText';
+import { sieveCaption } from '@/services/text/sieveText';
 import { useStore } from '@/store';
 
 import { useAppNavigation } from './useAppNavigation';
 
 interface Chart {
   view: ChartView;
-  tapped: number | null;
   /** Null unless the sieve is running. */
   sieveStep: number | null;
   caption: Caption;
+  /** Whether the card shows what it did before any press: an example, or a step of the sieve. */
+  atRest: boolean;
+  /** Whether the card's page is in the dialog. */
+  enlarged: boolean;
+  setEnlarged: (enlarged: boolean) => void;
   chooseView: (view: ChartView) => void;
   tap: (n: number) => void;
   startSieve: () => void;
   /** Turns the card's page, or takes the sieve's next step. */
   next: () => void;
+  /** Goes to Composites and opens the tapped number, if it is a composite. */
+  split?: () => void;
 }
 
 const storedView = (): ChartView => useStore.getState().settings.lastChartView;
@@ -34,11 +41,14 @@ export function useChart(): Chart {
   const showOnChart = useStore((state) => state.showOnChart);
   const [page, setPage] = useState(0);
   const [sieveStep, setSieveStep] = useState<number | null>(null);
+  const [enlarged, setEnlarged] = useState(false);
 
   useEffect(() => () => showOnChart(null), [showOnChart]);
 
   const goToSieveStep = (step: number | null): void => {
     showOnChart(null);
+    setPage(0);
+    setEnlarged(false);
     setSieveStep(step);
   };
   const chooseView = useLatestCallback((lastChartView: ChartView) => {
@@ -46,13 +56,20 @@ export function useChart(): Chart {
     setView(lastChartView);
     if (lastChartView !== storedView()) void changeSettings({ lastChartView });
   });
-  const pages = tapped ? tapCaptions(tapped, view) : [viewCaption(view)];
+  const pages = tapped ? tapCaptions(tapped, view) : viewCaptions(view);
+  const split = (n: number): void => {
+    if (!open('Factorization', { n: `${n}` })) return;
+    chooseView('composites');
+    showOnChart(n);
+  };
 
   return {
     view,
-    tapped,
     sieveStep,
     caption: sieveStep === null ? pages[page % pages.length] : sieveCaption(sieveStep, tapped),
+    atRest: tapped === null && page === 0,
+    enlarged,
+    setEnlarged,
     chooseView,
     tap: (n) => {
       if (opensFactorization(n, view) && !open('Factorization', { n: `${n}` })) return;
@@ -64,5 +81,6 @@ export function useChart(): Chart {
       if (sieveStep === null) setPage(page + 1);
       else goToSieveStep(sieveStep < LAST_SIEVE_STEP ? sieveStep + 1 : null);
     },
+    split: tapped && isComposite(tapped) ? () => split(tapped) : undefined,
   };
 }

@@ -1,10 +1,10 @@
 import { useLayoutEffect, useState } from 'react';
 
-import { explainCellHold, explainLeafDrop } from '@/services/activities/activityText';
 import { type GuidedState, judgeLeaf, treeInHand } from '@/services/activities/guided';
 import { cellsOf } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Region } from '@/services/numbers/sharedPrimes';
+import { explainCellHold, explainLeafDrop } from '@/services/text/guidedText';
 import { useStore } from '@/store';
 
 import { type Outcome, useAttempt } from './useAttempt';

@@ -9,8 +9,8 @@ import {
 } from '@/services/activities/lessonVisit';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
-import { type Answers, autoPace, HURRYING_LINE } from '@/services/teaching/lessonSteps';
-import type { PlaybackCommand } from '@/services/teaching/playback';
+import { autoPace, type PlaybackCommand } from '@/services/teaching/playback';
+import { type Answers, HURRYING_LINE } from '@/services/text/lessonText';
 
 import { useAttempt } from './useAttempt';
 import { type StepPlayer, useStepPlayer } from './useStepPlayer';

@@ -1,14 +1,10 @@
 import { useLayoutEffect, useState } from 'react';
 
-import {
-  explainTileDrop,
-  placeBeforeHolding,
-  roundPrompt,
-} from '@/services/activities/activityText';
 import { judgeTile, type RoundState, type SortKind } from '@/services/activities/sortingRound';
 import { isPrime } from '@/services/numbers/primes';
 import type { Activity, Attempt } from '@/services/records/attempts';
-import { alreadyPrime } from '@/services/teaching/factorText';
+import { alreadyPrime } from '@/services/text/factorText';
+import { explainTileDrop, placeBeforeHolding, roundPrompt } from '@/services/text/gameText';
 import { useStore } from '@/store';
 
 import { type Outcome, useAttempt } from './useAttempt';

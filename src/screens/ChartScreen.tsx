@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChartCaption } from '@/components/chart/ChartCaption';
+import { BigDots } from '@/components/chart/BigDots';
+import { CaptionCard, ChartCaption } from '@/components/chart/ChartCaption';
 import { ChartGrid } from '@/components/chart/ChartGrid';
 import { ViewSelector } from '@/components/chart/ViewSelector';
 import { Button } from '@/components/shared/controls/Buttons';
@@ -12,10 +13,23 @@ import { useChart } from '@/hooks/useChart';
 import { corner, palette, space } from '@/theme';
 
 export function ChartScreen(): ReactNode {
-  const { view, tapped, sieveStep, caption, chooseView, tap, startSieve, next } = useChart();
+  const {
+    view,
+    sieveStep,
+    caption,
+    atRest,
+    enlarged,
+    setEnlarged,
+    chooseView,
+    tap,
+    startSieve,
+    next,
+    split,
+  } = useChart();
   // The dots of a number that opens Factorization fall into place when the child comes back.
   const inView = useIsFocused();
   const sieving = sieveStep !== null;
+  const page = { caption, sieving, onNext: next, onSplit: split };
   return (
     <Screen
       spread
@@ -25,7 +39,7 @@ export function ChartScreen(): ReactNode {
         !sieving && (
           <Button
             testID="sieve"
-            label="Why these?"
+            label="Find the primes"
             look="quiet"
             compact
             onPress={startSieve}
@@ -36,15 +50,17 @@ export function ChartScreen(): ReactNode {
     >
       <PictureLayout
         choices={<ViewSelector value={view} onChange={chooseView} />}
-        picture={<ChartGrid view={view} tapped={tapped} sieveStep={sieveStep} onTap={tap} />}
+        picture={
+          <ChartGrid view={view} marked={caption.dots.count} sieveStep={sieveStep} onTap={tap} />
+        }
       >
-        <ChartCaption
-          caption={caption}
-          still={tapped === null || !inView}
-          nextID={sieving ? 'sieve-next' : 'next-pair'}
-          onNext={next}
-        />
+        <CaptionCard>
+          {!enlarged && (
+            <ChartCaption {...page} still={atRest || !inView} onEnlarge={() => setEnlarged(true)} />
+          )}
+        </CaptionCard>
       </PictureLayout>
+      {enlarged && <BigDots {...page} onClose={() => setEnlarged(false)} />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/controls/Buttons';
 import { Screen } from '@/components/shared/layout/Screen';
 import { AppText } from '@/components/shared/text/AppText';
+import { MISHAP } from '@/services/text/faultText';
 import { space } from '@/theme';
 
 /** Stands in for a screen that could not be drawn. */
@@ -13,10 +14,10 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
     <Screen>
       <View style={styles.middle}>
         <AppText heading={1} size="xl" centered>
-          Oops, this page got tangled
+          {MISHAP.title}
         </AppText>
         <AppText size="md" centered>
-          It was nothing you did. Go Home and try again.
+          {MISHAP.advice}
         </AppText>
         <Button testID="mishap-home" label="Home" onPress={() => resetErrorBoundary()} />
       </View>

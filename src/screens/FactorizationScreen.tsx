@@ -11,8 +11,9 @@ import { useStepMs } from '@/hooks/usePacing';
 import { usePractice } from '@/hooks/usePractice';
 import type { ScreenProps } from '@/navigation/routes';
 import { harderNumber } from '@/services/activities/harderNumber';
-import { FACTORABLE_RULE, readFactorable } from '@/services/numbers/parse';
+import { readFactorable } from '@/services/numbers/parse';
 import { isComposite } from '@/services/numbers/primes';
+import { NOT_SPLITTABLE } from '@/services/text/storyText';
 import { useStore } from '@/store';
 
 export function FactorizationScreen({
@@ -24,7 +25,7 @@ export function FactorizationScreen({
     return (
       <Screen title="Prime factors">
         <Card>
-          <Message text={`Only ${FACTORABLE_RULE} can be split here. Go back and pick one.`} />
+          <Message text={NOT_SPLITTABLE} />
         </Card>
       </Screen>
     );

@@ -7,7 +7,7 @@ import { BoardScreen } from '@/components/shared/layout/BoardScreen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGuided } from '@/hooks/useGuided';
 import { useHoldMs, useStepMs } from '@/hooks/usePacing';
-import { ACTIVITY_TITLES } from '@/services/activities/titles';
+import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { useStore } from '@/store';
 
 export function GuidedScreen(): ReactNode {

@@ -14,9 +14,10 @@ import { Message } from '@/components/shared/text/Message';
 import { useLesson } from '@/hooks/useLesson';
 import { useStepMs } from '@/hooks/usePacing';
 import type { ScreenProps } from '@/navigation/routes';
-import { ACTIVITY_TITLES } from '@/services/activities/titles';
 import { CHART_NUMBERS } from '@/services/numbers/range';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
+import { MEANINGS } from '@/services/text/lessonText';
+import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { useStore } from '@/store';
 import { palette } from '@/theme';
 
@@ -32,7 +33,7 @@ function tabOf(value: Method): Segment<Method> {
 
 export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): ReactNode {
   const activity = ACTIVITIES[route.name];
-  const { meaning, methods } = LESSONS[activity];
+  const { goal, methods } = LESSONS[activity];
   const stepMs = useStepMs();
   const saved = useStore((state) => state.pairs);
   const { pair, method, line, answers, player, choosePair, chooseMethod, setPicking } = useLesson(
@@ -73,7 +74,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
         picture={
           <PictureCard>
             <AppText centered color={palette.muted} style={styles.meaning}>
-              {meaning}
+              {MEANINGS[goal]}
             </AppText>
             <MethodPicture
               key={pair.join()}

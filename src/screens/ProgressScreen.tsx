@@ -7,6 +7,7 @@ import { Card, CardBottom } from '@/components/shared/layout/Card';
 import { Screen } from '@/components/shared/layout/Screen';
 import { AppText } from '@/components/shared/text/AppText';
 import { ACTIVITY_IDS, summarize } from '@/services/records/attempts';
+import { PROGRESS_TEXT } from '@/services/text/grownUpsText';
 import { useStore } from '@/store';
 
 export function ProgressScreen(): ReactNode {
@@ -21,7 +22,7 @@ export function ProgressScreen(): ReactNode {
       {attempts.length === 0 ? (
         <Card>
           <AppText testID="progress-empty" size="md" centered>
-            No games played yet — try Pick Primes!
+            {PROGRESS_TEXT.empty}
           </AppText>
         </Card>
       ) : (

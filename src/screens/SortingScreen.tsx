@@ -13,8 +13,8 @@ import { useHoldMs, useStepMs } from '@/hooks/usePacing';
 import { useSortingRound } from '@/hooks/useSortingRound';
 import { useViewport } from '@/hooks/useViewport';
 import type { ScreenProps } from '@/navigation/routes';
-import { writeFound } from '@/services/activities/activityText';
-import { ACTIVITY_TITLES } from '@/services/activities/titles';
+import { writeFound } from '@/services/text/gameText';
+import { ACTIVITY_TITLES } from '@/services/text/titles';
 
 const GAMES = {
   PickPrimes: { kind: 'prime', activity: 'pickPrimes' },

@@ -9,6 +9,7 @@ export const timings = {
   sweep: 520,
   sieve: 1400,
   dots: 700,
+  turn: 1100,
   /** Long enough to see the child's own order before the primes slide out of it. */
   beforeGather: 700,
   gather: 800,

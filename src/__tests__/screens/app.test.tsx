@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import * as factorStory from '@/services/teaching/factorStory';
+import * as storyText from '@/services/text/storyText';
 
 import { upTo } from '../../../e2e/support/maths';
 import { pair } from '../../../e2e/support/samples';
@@ -43,7 +43,7 @@ test('a burst of presses opens one screen, and a burst on Back leaves one', asyn
 
 test('an error while drawing a screen offers the way Home', async () => {
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const broken = jest.spyOn(factorStory, 'storyLine').mockImplementation(() => {
+  const broken = jest.spyOn(storyText, 'storyLine').mockImplementation(() => {
     throw new Error('Broken on purpose');
   });
   await press('home-chart', 'view-composites', 'cell-72');

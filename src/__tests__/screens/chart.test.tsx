@@ -33,7 +33,7 @@ describe('the card under the chart', () => {
       palette.composite,
     ]);
     await press('view-composites');
-    expect(text('headline')).toBe('74 composites');
+    expect(text('grid-count')).toBe('74 composites');
     await press('cell-97');
     expect([text('headline'), colorOf(screen.getByTestId('headline'))]).toEqual([
       '97 is prime',
@@ -53,30 +53,64 @@ describe('the card under the chart', () => {
       '2 rows of 6',
       '1 row of 12',
       '3 rows of 4',
-      '2 rows of 6',
+      '3 rows of 4',
     ]);
     await press('cell-36');
     expect(labels('dots')).toEqual(['6 rows of 6']);
     await press('back', 'home-chart');
-    expect(text('headline')).toBe('25 primes');
+    expect([text('headline'), text('grid-count')]).toEqual(['6 dots', '25 primes']);
   });
+
+  test('goes on in the dialog with the same words, and comes back on the page reached', async () => {
+    await press('cell-13');
+    const page = () => [texts('headline'), texts('message'), texts('next-pair'), labels('dots')];
+    const small = page();
+    await press('big-dots');
+    expect(screen.getByTestId('dots-dialog')).toBeOnTheScreen();
+    expect(page()).toEqual(small);
+    await press('next-pair', 'close');
+    expect(labels('dots')).toEqual(['2 rows of 6 and 1 left over']);
+  });
+
+  test('counts a multiple’s columns', async () => {
+    await press('view-mult3', 'cell-13');
+    expect(texts('column-count')).toEqual(['3', '6', '9', '12']);
+  });
+
+  test.each([[[]], [['view-mult5']], [['sieve', 'sieve-next']]])(
+    'after %j leads from a composite straight to its split',
+    async (presses) => {
+      await press(...presses, 'cell-13');
+      expect(screen.queryByTestId('split-it')).toBeNull();
+      await press('cell-12', 'big-dots');
+      expect(text('split-it')).toBe('Split 12');
+      await press('split-it');
+      expect(text('result')).toBe('12 = 2² × 3');
+      await press('back');
+      expect([text('grid-count'), text('headline'), text('dots-dialog')]).toEqual([
+        '74 composites',
+        '12 is composite',
+        undefined,
+      ]);
+    }
+  );
 });
 
 test('the sieve runs a step a press, answers taps, and ends in the Primes view', async () => {
   await press('cell-5', 'sieve');
-  expect(text('headline')).toBe('Find the primes');
+  expect(text('sieve-next')).toBe('Start');
   const counts = [crossedOut()];
-  for (let step = 1; step <= 5; step++) {
+  for (let step = 1; step <= 11; step++) {
     await press('sieve-next');
     counts.push(crossedOut());
   }
-  expect(counts).toEqual([0, 49, 65, 71, 74, 74]);
+  expect(counts).toEqual([0, 0, 49, 49, 65, 65, 71, 71, 74, 74, 74, 74]);
   await press('cell-91');
-  expect(text('message')).toMatch(/^7 crossed it out/);
+  expect(text('message')).toMatch('7 equal rows of 13');
   await press('sieve-next');
-  expect([text('headline'), crossedOut()]).toEqual(['25 primes', 0]);
-  await press('sieve', 'sieve-next', 'view-primes');
-  expect([text('headline'), crossedOut()]).toEqual(['25 primes', 0]);
+  expect([text('grid-count'), crossedOut()]).toEqual(['25 primes', 0]);
+  await press('sieve', 'sieve-next', 'sieve-next', 'view-primes');
+  expect([text('grid-count'), crossedOut()]).toEqual(['25 primes', 0]);
 });
 
 describe('watching', () => {

@@ -44,7 +44,7 @@ describe('a further touch', () => {
     await press('home-chart');
     await touch('sieve', 1000);
     await touch('sieve-next', 1100);
-    expect(screen.getByTestId('headline')).toHaveTextContent('Find the primes');
+    expect(text('sieve-next')).toBe('Start');
     await press('back', 'home-grownUps');
     fireEvent.changeText(screen.getByTestId('gate-answer'), '1');
     await touch('gate-submit', 2000);

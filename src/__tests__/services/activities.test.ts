@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { explainLeafDrop, guidedAnswers, guidedRules } from '@/services/activities/activityText';
 import { askGateQuestion, opensGate } from '@/services/activities/gate';
 import {
   advance,
@@ -13,6 +12,7 @@ import { dealRound, dropTile } from '@/services/activities/sortingRound';
 import { startStopwatch } from '@/services/activities/stopwatch';
 import { suggestPair } from '@/services/activities/suggestPair';
 import { starsFor } from '@/services/records/attempts';
+import { explainLeafDrop, guidedAnswers, guidedRules } from '@/services/text/guidedText';
 
 import {
   composite,

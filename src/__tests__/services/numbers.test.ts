@@ -1,8 +1,8 @@
 import { factorTree, nextToSplit, splitCount, splitsOf } from '@/services/numbers/factorTree';
 import { gcf, ladderOf, lcm, leftColumn } from '@/services/numbers/ladder';
-import { writeDuration } from '@/services/numbers/notation';
 import { readDigits, readFactorable } from '@/services/numbers/parse';
 import { factorsOf, isComposite, isPrime, kindOf, primeFactors } from '@/services/numbers/primes';
+import { writeDuration } from '@/services/text/phrases';
 
 import { composite, divisors, prime, primesOf, upTo } from '../../../e2e/support/maths';
 import published from '../fixtures/published-examples.json';

@@ -10,9 +10,9 @@ import {
   pressKey,
   undoSplit,
 } from '@/services/activities/practice';
-import { practiceLine } from '@/services/activities/practiceText';
 import { cellsOf, leavesOf, splitsOf } from '@/services/numbers/factorTree';
 import { leftColumn } from '@/services/numbers/ladder';
+import { practiceLine } from '@/services/text/practiceText';
 
 import { composite, divisors, prime, primesOf, upTo } from '../../../e2e/support/maths';
 import { faultsIn } from '../support/sentences';

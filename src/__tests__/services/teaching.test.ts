@@ -1,14 +1,15 @@
 import { listMultiples } from '@/services/numbers/multiples';
-import { keepSumsWhole } from '@/services/numbers/notation';
-import { storyLength, storyLine } from '@/services/teaching/factorStory';
+import { storyLength } from '@/services/teaching/factorStory';
+import { METHODS as PLANS } from '@/services/teaching/lessons';
+import { autoPace } from '@/services/teaching/playback';
 import {
   explainKind,
   speakFactorization,
   splitReason,
   writeFactorization,
-} from '@/services/teaching/factorText';
-import { METHODS as PLANS } from '@/services/teaching/lessons';
-import { autoPace } from '@/services/teaching/lessonSteps';
+} from '@/services/text/factorText';
+import { keepSumsWhole } from '@/services/text/phrases';
+import { storyLine } from '@/services/text/storyText';
 
 import { composite, greatestShared, leastShared, primesOf, upTo } from '../../../e2e/support/maths';
 import published from '../fixtures/published-examples.json';
@@ -72,23 +73,21 @@ describe('factorization', () => {
       58,
       'tree',
       2,
-      '2, 3 and 5 do not go into 29, and 7 × 7 is more than 29. So 29 is prime. It cannot split.',
+      '2, 3 and 5 do not go into 29. It has just two factors: 1 and 29. So 29 is prime.',
     ],
     [
       22,
       'division',
       3,
-      '2 and 3 do not go into 11, and 5 × 5 is more than 11. So 11 is prime. We stop at 1.',
+      '2 and 3 do not go into 11. It has just two factors: 1 and 11. So 11 is prime.',
     ],
-    [23, 'tree', 0, '23 is prime: only 1 and 23 divide it.'],
+    [23, 'tree', 0, '23 is prime. It has just two factors: 1 and 23.'],
   ])('%i on the %s at step %i says: %s', (n, method, step, line) => {
     expect(storyLine(n, method, { step, playing: false })).toBe(line);
   });
 
   test('a composite is proved by a factor besides 1 and itself', () => {
-    expect(explainKind(91)).toBe(
-      '91 = 7 × 13. It has factors besides 1 and 91, so it is composite.'
-    );
+    expect(explainKind(91)).toBe('91 = 7 × 13. It has more than two factors, so it is composite.');
   });
 
   test('a screen reader hears the result in words, and a sum has no place to break', () => {

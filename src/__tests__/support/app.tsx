@@ -20,7 +20,7 @@ export const values = (id) => labels(id).map((label) => parseInt(label, 10));
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
 export const texts = (id) =>
-  screen.queryAllByTestId(id).map((node) => textOf(node).replaceAll('\u00a0', ' '));
+  screen.queryAllByTestId(id).map((node) => textOf(node).replace(/\s/g, ' '));
 
 export const text = (id) => texts(id).at(-1);
 

@@ -1,93 +1,131 @@
-import type { ReactNode } from 'react';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/shared/accessibility';
-import { Button } from '@/components/shared/controls/Buttons';
+import { Button, Tappable } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
-import { useViewport } from '@/hooks/useViewport';
-import type { Caption, Subject } from '@/services/teaching/dots';
+import { useViewport, type Viewport } from '@/hooks/useViewport';
+import { writeRows } from '@/services/text/dotsText';
+import { sentencePerLine } from '@/services/text/phrases';
 import { palette, space } from '@/theme';
 
 import { Dots } from './Dots';
+import { NextPageButton, type PageProps, SplitButton } from './PageButtons';
+import { SUBJECT_COLORS } from './subjectColors';
 
-interface ChartCaptionProps {
-  caption: Caption;
-  still: boolean;
-  nextID: string;
-  onNext: () => void;
-}
+/** In a shorter window, even a smaller grid leaves no room for dots. */
+const DOTS_FROM = { upright: 600, wide: 360 };
+const SHORTEST_DOTS = 64;
 
-const COLORS: Record<Subject, string> = {
-  prime: palette.prime,
-  composite: palette.composite,
-  neither: palette.neither,
-  multiple: palette.accent,
-  other: palette.ink,
-};
+/** Of an upright window's height. It is more than any page needs, so the grid never moves. */
+const CARD_SHARE = 0.315;
 
-/** From this window height, the card takes a share of it for the dots. Below it, words come first. */
-const DOTS_FROM = 645;
-const CARD_SHARE = 0.3;
+const hasRoomForDots = ({ height, wide }: Viewport): boolean =>
+  height >= DOTS_FROM[wide ? 'wide' : 'upright'];
 
-/** In less than this, the dots would be specks. */
-const SHORTEST_DOTS = 40;
-
-export function ChartCaption({ caption, still, nextID, onNext }: ChartCaptionProps): ReactNode {
-  const { headline, subject, text, dots, next } = caption;
-  const { height, wide, roomy, gap, target } = useViewport();
-  const color = COLORS[subject];
-  const live = useAnnouncement(headline);
-  const room = wide ? styles.grow : height >= DOTS_FROM && { minHeight: CARD_SHARE * height };
+/** The card under the chart. It keeps its size while its page is in the dialog. */
+export function CaptionCard({ children }: PropsWithChildren): ReactNode {
+  const viewport = useViewport();
+  const { height, wide, gap, target } = viewport;
+  const minHeight = !wide && hasRoomForDots(viewport) ? CARD_SHARE * height : 2 * target + 3 * gap;
   return (
-    <Card style={[styles.card, room, { paddingVertical: gap, paddingHorizontal: 2 * gap }]}>
-      <AppText
-        testID="headline"
-        bold
-        centered
-        size={roomy ? 'xl' : height >= DOTS_FROM ? 'lg' : 'md'}
-        mostGrowth={TITLE_GROWTH}
-        color={color}
-        {...live}
-      >
-        {headline}
-      </AppText>
-      <Slot>
-        {(size) =>
-          size.height >= SHORTEST_DOTS && (
-            <Dots
-              dots={dots}
-              color={COLORS[caption.dotsSubject ?? subject]}
-              still={still}
-              {...size}
-            />
-          )
-        }
-      </Slot>
-      <View style={[styles.bottom, { gap: 2 * gap }]}>
-        <Message text={text} lines={4} centered={!next} style={styles.words} />
-        {next && (
-          <Button
-            key={nextID}
-            testID={nextID}
-            nextToDo
-            label={next}
-            compact
-            onPress={onNext}
-            style={[styles.next, { width: target * (roomy ? 1.7 : 1.5) }]}
-          />
-        )}
-      </View>
+    <Card
+      style={[
+        styles.card,
+        wide && styles.grow,
+        { minHeight, gap, paddingVertical: gap, paddingHorizontal: 2 * gap },
+      ]}
+    >
+      {children}
     </Card>
   );
 }
 
+interface ChartCaptionProps extends PageProps {
+  still: boolean;
+  onEnlarge: () => void;
+}
+
+export function ChartCaption({ still, onEnlarge, ...page }: ChartCaptionProps): ReactNode {
+  const { headline, subject, text, dots, showing } = page.caption;
+  const viewport = useViewport();
+  const { roomy, gap, target, zoom } = viewport;
+  const dotted = hasRoomForDots(viewport);
+  const color = SUBJECT_COLORS[subject];
+  const live = useAnnouncement(headline);
+  const title = (
+    <AppText
+      testID="headline"
+      bold
+      centered={roomy}
+      size={roomy ? 'lg' : 'md'}
+      mostGrowth={TITLE_GROWTH}
+      color={color}
+      {...live}
+    >
+      {headline}
+    </AppText>
+  );
+  const button = [styles.button, { width: target * (roomy ? 1.75 : 1.6) }];
+  const icon = Math.ceil(16 * zoom);
+
+  return (
+    <>
+      {roomy && title}
+      {dotted && (
+        <Tappable
+          testID="big-dots"
+          aria-label={`${writeRows(dots)}. Make it bigger`}
+          onPress={onEnlarge}
+          style={[styles.grow, { paddingRight: icon }]}
+        >
+          <Slot minHeight={SHORTEST_DOTS * zoom}>
+            {(size) => <Dots {...{ dots, showing, color, still }} {...size} />}
+          </Slot>
+          <View style={styles.corner}>
+            <Maximize size={icon} color={palette.accent} />
+          </View>
+        </Tappable>
+      )}
+      <View style={[styles.bottom, { gap }]}>
+        <View style={styles.words}>
+          {!roomy && title}
+          <Message text={roomy ? sentencePerLine(text) : text} centered={false} />
+        </View>
+        {!dotted && page.sieving && (
+          <SplitButton {...page} style={[styles.button, styles.third, { width: target }]} />
+        )}
+        <View style={[styles.buttons, { gap, minHeight: 2 * target + gap }]}>
+          {(dotted || !page.sieving) && <SplitButton {...page} style={button} />}
+          {!dotted && (
+            <Button
+              testID="big-dots"
+              nextToDo={!page.sieving}
+              label="See the dots"
+              look={page.sieving ? 'quiet' : 'main'}
+              compact
+              onPress={onEnlarge}
+              style={button}
+            />
+          )}
+          {(dotted || page.sieving) && <NextPageButton {...page} style={button} />}
+        </View>
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexShrink: 1 },
+  card: { flexShrink: 1, justifyContent: 'center' },
   grow: { flexGrow: 1 },
+  corner: { position: 'absolute', top: 2, right: -2 },
   bottom: { flexShrink: 1, flexDirection: 'row' },
-  words: { flex: 1, flexGrow: 1 },
-  next: { alignSelf: 'flex-end', marginBottom: space.xs, paddingHorizontal: 0 },
+  words: { flex: 1, justifyContent: 'center' },
+  buttons: { justifyContent: 'flex-end' },
+  button: { paddingHorizontal: space.xs, paddingVertical: 0 },
+  third: { alignSelf: 'flex-start' },
 });

@@ -28,7 +28,7 @@ const LEFT_OVER = { testID: 'dots-left-over', fill: 'none', stroke: palette.caut
 const NOTHING = { d: 'M0 0', strokeWidth: 1 };
 
 export function StillDots({ layout, room, color }: DotPathsProps): ReactNode {
-  const { inRows, leftOver } = drawDots(frameAtRest(layout), layout.perRow);
+  const { inRows, leftOver } = drawDots(frameAtRest(layout), layout.rows);
   return (
     <Drawing {...room}>
       <Path {...IN_ROWS} {...inRows} stroke={color} />
@@ -56,7 +56,7 @@ export function MovingDots({ layout, room, color }: DotPathsProps): ReactNode {
 
   const drawn = useDerivedValue(() => {
     const now = move.get();
-    return now && drawDots(frameAt(now, progress.get()), now.to.perRow);
+    return now && drawDots(frameAt(now, progress.get()), now.to.rows);
   });
   const inRows = useAnimatedProps(() => drawn.get()?.inRows ?? NOTHING);
   const leftOver = useAnimatedProps(() => drawn.get()?.leftOver ?? NOTHING);

@@ -4,21 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { type Segment, Segments } from '@/components/shared/controls/Segments';
 import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
-import { viewName } from '@/services/teaching/chartText';
-import { CHART_VIEWS, type ChartView, multipleBase } from '@/services/teaching/chartViews';
-import { corner, palette, space } from '@/theme';
+import {
+  CHART_VIEWS,
+  type ChartView,
+  MULTIPLE_BASES,
+  showsMultiples,
+} from '@/services/teaching/chartViews';
+import { viewName } from '@/services/text/chartText';
+import { corner, palette } from '@/theme';
 
 const KINDS: Segment<ChartView>[] = [
   { value: 'primes', label: 'Primes', testID: 'view-primes', color: palette.prime },
   { value: 'composites', label: 'Composites', testID: 'view-composites', color: palette.composite },
 ];
 
-const MULTIPLES: Segment<ChartView>[] = CHART_VIEWS.filter(multipleBase).map((view) => ({
+const MULTIPLES: Segment<ChartView>[] = CHART_VIEWS.filter(showsMultiples).map((view) => ({
   value: view,
-  label: `${multipleBase(view)}`,
+  label: `${MULTIPLE_BASES[view]}`,
   spoken: viewName(view),
   testID: `view-${view}`,
 }));
+
+/** The least that the multiples' name needs, in targets. */
+const NAME_WIDTH = 1.15;
 
 interface ViewSelectorProps {
   value: ChartView;
@@ -28,7 +36,8 @@ interface ViewSelectorProps {
 /** One track for all eight views. Where there is width, the multiples' name shares their row. */
 export function ViewSelector(props: ViewSelectorProps): ReactNode {
   const { panelWidth, target } = useViewport();
-  const inline = panelWidth >= (MULTIPLES.length + 1.4) * target;
+  const inline = panelWidth >= (MULTIPLES.length + NAME_WIDTH) * target;
+  const nameWidth = Math.min(1.45 * target, panelWidth - MULTIPLES.length * target - 1);
   return (
     <View style={styles.track}>
       <Segments label="Kinds of number" size="md" segments={KINDS} {...props} />
@@ -38,7 +47,7 @@ export function ViewSelector(props: ViewSelectorProps): ReactNode {
           centered
           color={palette.muted}
           mostGrowth={inline ? 1 : undefined}
-          style={inline && styles.name}
+          style={inline && { width: nameWidth, fontSize: Math.floor(nameWidth / 5.5) }}
         >
           {inline ? 'Multiples\nof' : 'Multiples of'}
         </AppText>
@@ -55,6 +64,5 @@ const styles = StyleSheet.create({
   track: { borderRadius: corner.md, backgroundColor: palette.surface },
   multiples: { borderTopWidth: 2, borderTopColor: palette.background },
   inline: { flexDirection: 'row', alignItems: 'center' },
-  name: { paddingLeft: space.sm, paddingRight: space.xs },
   fill: { flex: 1 },
 });

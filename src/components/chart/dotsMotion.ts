@@ -37,10 +37,10 @@ export function heapOf({ count, pitch: largest }: DotsLayout, room: Size): DotsF
       y: room.height / 2 + distance * Math.sin(angle),
     });
   }
-  return { pitch, centers: centers.sort((a, b) => a.y - b.y) };
+  return { pitch, centers: centers.sort((a, b) => a.x - b.x) };
 }
 
-/** The share of a move that passes before the last dot sets off, so that rows fill one by one. */
+/** The share of a move that passes before the last dot sets off, so that columns fill one by one. */
 const STAGGER = 0.4;
 
 export function frameAt({ from, to }: DotsMove, progress: number): DotsFrame {
@@ -55,7 +55,7 @@ export function frameAt({ from, to }: DotsMove, progress: number): DotsFrame {
 }
 
 // In pitches.
-const DOT_WIDTH = 0.7;
+const DOT_WIDTH = 0.68;
 const HOLE_WIDTH = 0.42;
 
 export interface Strokes {
@@ -73,10 +73,10 @@ export function frameAtRest(layout: DotsLayout): DotsFrame {
 /** A dot in a row is a stroke of no length, which a round cap makes a circle. One left over is a ring. */
 export function drawDots(
   { pitch, centers }: DotsFrame,
-  perRow: number
+  rows: number
 ): Record<'inRows' | 'leftOver', Strokes> {
   'worklet';
-  const filled = centers.length - (centers.length % perRow);
+  const filled = centers.length - (centers.length % rows);
   let dots = 'M0 0';
   let rings = 'M0 0';
   centers.forEach(({ x, y }, index) => {

@@ -6,7 +6,7 @@ import { Equation } from '@/components/shared/text/Equation';
 import { useViewport } from '@/hooks/useViewport';
 import { powersOf, writePower } from '@/services/numbers/notation';
 import { isPrime } from '@/services/numbers/primes';
-import { speakFactorization, writeFactorization } from '@/services/teaching/factorText';
+import { speakFactorization, writeFactorization } from '@/services/text/factorText';
 import { palette } from '@/theme';
 
 /** "72 = 2³ × 3²". A power turns green once all its primes are among those `found`. */

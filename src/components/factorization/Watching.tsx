@@ -15,8 +15,9 @@ import { useFactorStory } from '@/hooks/useFactorStory';
 import { useViewport } from '@/hooks/useViewport';
 import { factorTree } from '@/services/numbers/factorTree';
 import { divisionsOf, ladderOf } from '@/services/numbers/ladder';
-import { type FactorMethod, primesFound, storyLine } from '@/services/teaching/factorStory';
-import { noteOn, speakFactorization, writeDivision } from '@/services/teaching/factorText';
+import { type FactorMethod, primesFound } from '@/services/teaching/factorStory';
+import { noteOn, speakFactorization, writeDivision } from '@/services/text/factorText';
+import { storyLine } from '@/services/text/storyText';
 import { TARGET } from '@/theme';
 
 import { FactorResult } from './FactorResult';

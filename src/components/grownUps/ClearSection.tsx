@@ -7,6 +7,7 @@ import { Button } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Dialog } from '@/components/shared/layout/Dialog';
 import { AppText } from '@/components/shared/text/AppText';
+import { PROGRESS_TEXT } from '@/services/text/grownUpsText';
 import { palette, space } from '@/theme';
 
 import { Section } from './Section';
@@ -19,9 +20,7 @@ interface ClearSectionProps {
 export function ClearSection({ hasProgress, onClear }: ClearSectionProps): ReactNode {
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
-  const status = hasProgress
-    ? 'Attempts and stars are saved on this device.'
-    : 'No progress is saved.';
+  const status = hasProgress ? PROGRESS_TEXT.saved : PROGRESS_TEXT.noneSaved;
   const live = useAnnouncement(hasProgress ? undefined : status);
   return (
     <Section icon={ChartColumn} title="Progress">
@@ -39,9 +38,7 @@ export function ClearSection({ hasProgress, onClear }: ClearSectionProps): React
       {asking && (
         <Dialog title="Clear all progress?" onClose={close}>
           <Card>
-            <AppText>
-              Every attempt and star will be deleted for good. Saved pairs and settings stay.
-            </AppText>
+            <AppText>{PROGRESS_TEXT.warning}</AppText>
           </Card>
           <View style={styles.answers}>
             <Button

@@ -7,6 +7,7 @@ import { Card } from '@/components/shared/layout/Card';
 import { AppText } from '@/components/shared/text/AppText';
 import { useInForeground } from '@/hooks/useInForeground';
 import { askGateQuestion, opensGate } from '@/services/activities/gate';
+import { GATE_TEXT } from '@/services/text/grownUpsText';
 import { palette, space } from '@/theme';
 
 import { Field } from './Field';
@@ -34,13 +35,13 @@ export function Gate({ onOpen }: { onOpen: () => void }): ReactNode {
 
   function submit(): void {
     if (opensGate(question, typed)) onOpen();
-    else if (typed.trim() === '') setProblem('Type the answer in digits.');
-    else askAgain('That is not it. Here is a new question.');
+    else if (typed.trim() === '') setProblem(GATE_TEXT.empty);
+    else askAgain(GATE_TEXT.wrong);
   }
 
   return (
     <Card style={styles.card}>
-      <AppText color={palette.muted}>This part is for parents and teachers.</AppText>
+      <AppText color={palette.muted}>{GATE_TEXT.intro}</AppText>
       <AppText testID="gate-question" {...live} bold size="lg">
         {question.words}
       </AppText>

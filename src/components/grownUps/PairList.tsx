@@ -7,6 +7,7 @@ import { CardBottom, CardTop } from '@/components/shared/layout/Card';
 import { AppText } from '@/components/shared/text/AppText';
 import { whyNotSaved } from '@/services/records/pairForm';
 import { type PairFields, type SavedPair, withDeleted } from '@/services/records/pairs';
+import { PAIR_TEXT } from '@/services/text/grownUpsText';
 import { palette } from '@/theme';
 
 import { PairForm } from './PairForm';
@@ -64,7 +65,7 @@ export function PairList({
         />
         {rows.length === 0 && (
           <AppText testID="pairs-empty" color={palette.muted}>
-            No saved pairs yet. Pairs that you add show up in the lessons.
+            {PAIR_TEXT.none}
           </AppText>
         )}
       </CardTop>

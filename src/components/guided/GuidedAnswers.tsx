@@ -7,9 +7,9 @@ import { Slot } from '@/components/shared/layout/Slot';
 import { Stars } from '@/components/shared/shapes/Stars';
 import { AnswerLines } from '@/components/shared/text/AnswerLines';
 import { StatusLine } from '@/components/shared/text/StatusLine';
-import { guidedAnswers, guidedRules } from '@/services/activities/activityText';
 import type { GuidedState } from '@/services/activities/guided';
 import { starsFor } from '@/services/records/attempts';
+import { guidedAnswers, guidedRules } from '@/services/text/guidedText';
 import { space } from '@/theme';
 
 import { Venn } from './Venn';

@@ -5,11 +5,12 @@ import { Card } from '@/components/shared/layout/Card';
 import { Scroller } from '@/components/shared/layout/Scroller';
 import { PairChooser } from '@/components/shared/pickers/PairChooser';
 import { AppText } from '@/components/shared/text/AppText';
-import { type Definition, DefinitionList } from '@/components/shared/text/DefinitionList';
+import { DefinitionList } from '@/components/shared/text/DefinitionList';
 import { FIRST_PAIR } from '@/services/activities/suggestPair';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { allComposite, COMPOSITES } from '@/services/numbers/primes';
 import type { SavedPair } from '@/services/records/pairs';
+import { guidedPlan, SETUP_TEXT } from '@/services/text/guidedText';
 import { palette } from '@/theme';
 
 interface GuidedSetupProps {
@@ -20,26 +21,18 @@ interface GuidedSetupProps {
 export function GuidedSetup({ saved, onStart }: GuidedSetupProps): ReactNode {
   const [pair, setPair] = useState(FIRST_PAIR);
   const usable = saved.filter(({ a, b }) => allComposite([a, b]));
-  const plan: Definition[] = [
-    ['Steps 1 and 2', `Split ${pair[0]} and ${pair[1]} into primes.`],
-    ['Step 3', 'Sort the primes into two circles.'],
-    [
-      'Step 4',
-      'Multiply to find the greatest common factor (GCF) and the least common multiple (LCM).',
-    ],
-  ];
   return (
     <>
       <Scroller>
-        <AppText centered>Pick two composite numbers.</AppText>
+        <AppText centered>{SETUP_TEXT.prompt}</AppText>
         <PairChooser pair={pair} allowed={COMPOSITES} saved={usable} onChange={setPair} />
         {usable.length < saved.length && (
           <AppText testID="hidden-pairs" size="sm" centered color={palette.muted}>
-            Saved pairs with a prime are hidden here, because a prime cannot split.
+            {SETUP_TEXT.hiddenPairs}
           </AppText>
         )}
         <Card>
-          <DefinitionList items={plan} />
+          <DefinitionList items={guidedPlan(pair)} />
         </Card>
       </Scroller>
       <Button testID="start" label="Start" onPress={() => onStart(pair)} />

@@ -9,8 +9,8 @@ import { Message } from '@/components/shared/text/Message';
 import { StatusLine } from '@/components/shared/text/StatusLine';
 import type { Guided } from '@/hooks/useGuided';
 import { useViewport } from '@/hooks/useViewport';
-import { guidedInstruction } from '@/services/activities/activityText';
 import { canAdvance, type GuidedState, treeInHand } from '@/services/activities/guided';
+import { guidedInstruction } from '@/services/text/guidedText';
 
 import { PlaceStep } from './PlaceStep';
 import { LEAST_PLACING_HEIGHT } from './placingLayout';

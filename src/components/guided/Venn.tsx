@@ -9,9 +9,9 @@ import { Disc } from '@/components/shared/shapes/Disc';
 import { Drawing } from '@/components/shared/shapes/Drawing';
 import { centeredAt } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { regionNames } from '@/services/activities/activityText';
 import { type GuidedState, placedPrimes } from '@/services/activities/guided';
 import { type Region, REGIONS } from '@/services/numbers/sharedPrimes';
+import { regionNames } from '@/services/text/guidedText';
 import { corner, palette, TARGET, textSize, tintOpacity } from '@/theme';
 
 import type { VennLayout } from './vennLayout';

@@ -5,7 +5,7 @@ import { Tappable } from '@/components/shared/controls/Buttons';
 import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import type { RouteName } from '@/navigation/routes';
-import { ACTIVITY_TITLES } from '@/services/activities/titles';
+import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { corner, palette, space } from '@/theme';
 
 import { type ArtName, TileArt } from './TileArt';

@@ -5,12 +5,11 @@ import { useAnnouncement } from '@/components/shared/accessibility';
 import { Button } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { AppText } from '@/components/shared/text/AppText';
+import { LOAD_FAILED } from '@/services/text/faultText';
 import { palette, space } from '@/theme';
 
-const WORDS = "Progress couldn't be loaded";
-
 export function LoadNotice({ onDismiss }: { onDismiss: () => void }): ReactNode {
-  const live = useAnnouncement(WORDS);
+  const live = useAnnouncement(LOAD_FAILED);
   return (
     <Card style={styles.notice}>
       <AppText
@@ -21,7 +20,7 @@ export function LoadNotice({ onDismiss }: { onDismiss: () => void }): ReactNode 
         color={palette.caution}
         style={styles.words}
       >
-        {WORDS}
+        {LOAD_FAILED}
       </AppText>
       <Button
         testID="notice-dismiss"

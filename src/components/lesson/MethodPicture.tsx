@@ -5,7 +5,7 @@ import { Slot } from '@/components/shared/layout/Slot';
 import { ladderOf } from '@/services/numbers/ladder';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Method } from '@/services/teaching/lessons';
-import { noteOnRung } from '@/services/teaching/lessonSteps';
+import { noteOnRung } from '@/services/text/lessonText';
 
 import { FactorLists, MultipleRows } from './NumberLists';
 import { PairedTrees } from './PairedTrees';

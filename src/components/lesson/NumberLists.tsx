@@ -7,7 +7,7 @@ import { listMultiples, rowBehind } from '@/services/numbers/multiples';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { factorsOf } from '@/services/numbers/primes';
 import { countFrom } from '@/services/numbers/range';
-import { sharedFactors } from '@/services/teaching/lessonSteps';
+import { sharedFactors } from '@/services/text/lessonText';
 import { palette, space } from '@/theme';
 
 import { NumberChip } from './NumberChip';

@@ -17,7 +17,7 @@ import { factorTree } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { isPrime, primeFactors } from '@/services/numbers/primes';
 import { matchPrimes } from '@/services/numbers/sharedPrimes';
-import { growingSteps } from '@/services/teaching/lessonSteps';
+import { growingSteps } from '@/services/text/lessonText';
 import { corner, palette, textSize } from '@/theme';
 
 interface PairedTreesProps {

@@ -6,7 +6,7 @@ import { IconButton, Tappable } from '@/components/shared/controls/Buttons';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import type { PracticeKey } from '@/services/activities/practice';
-import { PRIME_KEY } from '@/services/activities/practiceText';
+import { PRIME_KEY } from '@/services/text/practiceText';
 import { corner, palette, space } from '@/theme';
 
 interface KeypadProps {

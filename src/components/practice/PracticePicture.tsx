@@ -12,7 +12,7 @@ import { useViewport } from '@/hooks/useViewport';
 import { currentCell, ladderSoFar, openCells, type Practice } from '@/services/activities/practice';
 import { type FactorNode, splitCount } from '@/services/numbers/factorTree';
 import { divisionsOf } from '@/services/numbers/ladder';
-import { writeDivision } from '@/services/teaching/factorText';
+import { writeDivision } from '@/services/text/factorText';
 import { palette } from '@/theme';
 
 interface PracticePictureProps extends Size {

@@ -8,9 +8,9 @@ import { Appear } from '@/components/shared/shapes/Appear';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
 import type { Practice } from '@/services/activities/practice';
-import { writeStart } from '@/services/activities/practiceText';
 import { factorTree, leavesOf } from '@/services/numbers/factorTree';
 import { primeFactors } from '@/services/numbers/primes';
+import { writeStart } from '@/services/text/practiceText';
 import { palette, space, timings } from '@/theme';
 
 import { AppsWorking } from './AppsWorking';

@@ -18,9 +18,9 @@ import {
   NUMBER_KEYS,
   type Practice,
 } from '@/services/activities/practice';
-import { practiceLine } from '@/services/activities/practiceText';
 import { hasSplit, leavesOf, splitCount } from '@/services/numbers/factorTree';
-import { speakFactorization } from '@/services/teaching/factorText';
+import { speakFactorization } from '@/services/text/factorText';
+import { practiceLine } from '@/services/text/practiceText';
 
 import { Keypad } from './Keypad';
 import { lookInPractice, PracticeLadder, PracticeTree } from './PracticePicture';

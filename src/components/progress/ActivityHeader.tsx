@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { CardTop } from '@/components/shared/layout/Card';
 import { Stars } from '@/components/shared/shapes/Stars';
 import { AppText } from '@/components/shared/text/AppText';
-import { ACTIVITY_TITLES } from '@/services/activities/titles';
-import { writeCount } from '@/services/numbers/notation';
 import type { Activity, ActivitySummary } from '@/services/records/attempts';
+import { writeCount } from '@/services/text/phrases';
+import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { space } from '@/theme';
 
 type ActivityHeaderProps = Omit<ActivitySummary, 'recent'> & { activity: Activity };

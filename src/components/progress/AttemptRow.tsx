@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { CardRow } from '@/components/shared/layout/Card';
 import { Stars } from '@/components/shared/shapes/Stars';
 import { AppText } from '@/components/shared/text/AppText';
-import { writeCount, writeDuration, writeList } from '@/services/numbers/notation';
 import type { Attempt } from '@/services/records/attempts';
 import { isLesson } from '@/services/teaching/lessons';
+import { writeCount, writeDuration, writeList } from '@/services/text/phrases';
 import { palette } from '@/theme';
 
 export function AttemptRow({ attempt }: { attempt: Attempt }): ReactNode {

@@ -7,15 +7,10 @@ import { Card } from '@/components/shared/layout/Card';
 import { Stars } from '@/components/shared/shapes/Stars';
 import { AppText } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
-import { writeDuration } from '@/services/numbers/notation';
 import type { Attempt } from '@/services/records/attempts';
+import { PRAISE } from '@/services/text/gameText';
+import { writeDuration } from '@/services/text/phrases';
 import { space } from '@/theme';
-
-const PRAISE: Record<number, string> = {
-  3: 'Careful thinking!',
-  2: 'Good work!',
-  1: 'You kept going!',
-};
 
 interface RoundResultProps {
   attempt: Attempt;

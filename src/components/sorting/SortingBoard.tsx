@@ -7,6 +7,7 @@ import { ZoneTarget } from '@/components/shared/drag/ZoneTarget';
 import { centeredAt, circlePath, type Size } from '@/components/shared/shapes/geometry';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import type { RoundState, SortKind } from '@/services/activities/sortingRound';
+import { CIRCLE_NAMES } from '@/services/text/gameText';
 import { corner, palette } from '@/theme';
 
 import { layOutSorting } from './sortingLayout';
@@ -38,12 +39,12 @@ export function SortingBoard(props: SortingBoardProps): ReactNode {
         style={[styles.circle, centeredAt(circle, diameter), { borderColor: palette[kind] }]}
       >
         <AppText bold color={palette[kind]} {...FIXED_SIZE}>
-          {pickedUp ? 'Tap here' : `${kind}s`}
+          {pickedUp ? 'Tap here' : CIRCLE_NAMES[kind]}
         </AppText>
       </View>
       <ZoneTarget
         testID="drop-circle"
-        label={pickedUp ? `Put ${pickedUp} in the circle` : `Circle of ${kind}s`}
+        label={pickedUp ? `Put ${pickedUp} in the circle` : `Circle of ${CIRCLE_NAMES[kind]}`}
         circles={circles}
         center={circle}
         size={{ width: diameter, height: diameter }}

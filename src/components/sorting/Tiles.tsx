@@ -9,7 +9,8 @@ import { Disc } from '@/components/shared/shapes/Disc';
 import type { Point } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
 import { type Hold, useHold } from '@/hooks/useHold';
-import { isPrime, kindOf } from '@/services/numbers/primes';
+import { isPrime } from '@/services/numbers/primes';
+import { kindLabel } from '@/services/text/factorText';
 import { corner, palette, space } from '@/theme';
 
 export interface TileHolding {
@@ -82,7 +83,7 @@ export function PlacedTile({
   return (
     <Holdable
       testID={`placed-${value}`}
-      label={`${value}, ${kindOf(value)}, in the circle`}
+      label={`${kindLabel(value)}, in the circle`}
       size={size}
       holdMs={holdMs}
       refuses={isPrime(value)}

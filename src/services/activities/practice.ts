@@ -14,7 +14,7 @@ import type { Ladder } from '../numbers/ladder';
 import { isPrime, primesToTry, smallestPrimeFactor } from '../numbers/primes';
 import { countFrom, LARGEST } from '../numbers/range';
 import type { FactorMethod } from '../teaching/factorStory';
-import { isPrimeBySight } from '../teaching/factorText';
+import { isPrimeBySight } from '../text/factorText';
 import type { Verdict } from './verdict';
 
 export type PracticeKey = number | 'prime';

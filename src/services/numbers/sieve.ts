@@ -1,22 +1,23 @@
-import { PRIMES, primesToTry } from './primes';
+import { isComposite, PRIMES, primesToTry, smallestPrimeFactor } from './primes';
 import { CHART_NUMBERS, LARGEST } from './range';
 
-/** The primes whose multiples the sieve crosses out, one a step: 2, 3, 5 and 7. */
-export const SIEVE_PRIMES: readonly number[] = primesToTry(LARGEST);
+/** 2, 3, 5 and 7 cross out their multiples, and then 11 finds that nothing is left for it. */
+const SIEVE_PRIMES = PRIMES.slice(0, primesToTry(LARGEST).length + 1);
 
-/** After the four primes comes one step that shows what is left. */
-export const LAST_SIEVE_STEP = SIEVE_PRIMES.length + 1;
+/** Each prime has two steps: it is kept, and then it crosses out. One more shows what is left. */
+export const LAST_SIEVE_STEP = 2 * SIEVE_PRIMES.length + 1;
 
-/** The prime that has crossed n out by this step, if one has. */
-export function crossedOutBy(n: number, step: number): number | undefined {
-  return SIEVE_PRIMES.slice(0, step).find((prime) => n > prime && n % prime === 0);
-}
+/** The primes that have crossed out their multiples by this step. */
+export const primesSieved = (step: number): number[] => SIEVE_PRIMES.slice(0, Math.trunc(step / 2));
+
+export const isCrossedOut = (n: number, step: number): boolean =>
+  isComposite(n) && primesSieved(step).includes(smallestPrimeFactor(n));
 
 export const crossedOut = (step: number): number[] =>
-  CHART_NUMBERS.filter((n) => crossedOutBy(n, step));
+  CHART_NUMBERS.filter((n) => isCrossedOut(n, step));
 
 export const newlyCrossedOut = (step: number): number[] =>
-  crossedOut(step).filter((n) => !crossedOutBy(n, step - 1));
+  crossedOut(step).filter((n) => !isCrossedOut(n, step - 1));
 
 export const keptPrimes = (step: number): readonly number[] =>
-  step === LAST_SIEVE_STEP ? PRIMES : SIEVE_PRIMES.slice(0, step);
+  step === LAST_SIEVE_STEP ? PRIMES : SIEVE_PRIMES.slice(0, Math.ceil(step / 2));

@@ -1,4 +1,5 @@
-import { FACTORABLE_RULE, readFactorable } from '../numbers/parse';
+import { readFactorable } from '../numbers/parse';
+import { PAIR_TEXT } from '../text/grownUpsText';
 import { isDuplicate, LABEL_LIMIT, labelFits, type PairFields, type SavedPair } from './pairs';
 
 const PAIR_LIMIT = 100;
@@ -15,9 +16,9 @@ export function whyNotSaved(
   fields: PairFields,
   ownId?: string
 ): string | undefined {
-  if (isDuplicate(pairs, fields, ownId)) return 'This pair is already saved.';
+  if (isDuplicate(pairs, fields, ownId)) return PAIR_TEXT.duplicate;
   const full = pairs.length >= PAIR_LIMIT && !pairs.some(({ id }) => id === ownId);
-  return full ? `You can save up to ${PAIR_LIMIT} pairs. Delete one first.` : undefined;
+  return full ? PAIR_TEXT.full(PAIR_LIMIT) : undefined;
 }
 
 /** Checks what was typed for a new pair, or for the one with `editedId`. */
@@ -27,9 +28,9 @@ export function checkPairDraft(draft: PairDraft, pairs: SavedPair[], editedId?: 
   const label = draft.label.trim();
 
   const problems: PairProblems = {};
-  if (a === null) problems.a = `Type ${FACTORABLE_RULE}.`;
-  if (b === null) problems.b = `Type ${FACTORABLE_RULE}.`;
-  if (!labelFits(label)) problems.label = `Use up to ${LABEL_LIMIT} characters.`;
+  if (a === null) problems.a = PAIR_TEXT.badNumber;
+  if (b === null) problems.b = PAIR_TEXT.badNumber;
+  if (!labelFits(label)) problems.label = PAIR_TEXT.longLabel(LABEL_LIMIT);
   if (a === null || b === null || problems.label) return { problems };
 
   const fields = { a, b, label: label || null };

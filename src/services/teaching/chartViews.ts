@@ -14,15 +14,23 @@ export const CHART_VIEWS = [
 
 export type ChartView = (typeof CHART_VIEWS)[number];
 
-/** The k of a "multiples of k" view. */
-export function multipleBase(view: ChartView): number | null {
-  return view.startsWith('mult') ? Number(view.slice('mult'.length)) : null;
-}
+export type MultiplesView = Exclude<ChartView, 'primes' | 'composites'>;
+
+/** The k of each "multiples of k" view. */
+export const MULTIPLE_BASES: Record<MultiplesView, number> = {
+  mult2: 2,
+  mult3: 3,
+  mult5: 5,
+  mult7: 7,
+  mult10: 10,
+  mult11: 11,
+};
+
+export const showsMultiples = (view: ChartView): view is MultiplesView => view in MULTIPLE_BASES;
 
 export function isInView(n: number, view: ChartView): boolean {
   assertInRange(n);
-  const base = multipleBase(view);
-  if (base !== null) return n % base === 0;
+  if (showsMultiples(view)) return n % MULTIPLE_BASES[view] === 0;
   return kindOf(n) === (view === 'primes' ? 'prime' : 'composite');
 }
 

@@ -1,4 +1,11 @@
-import { byFactors, byLadder, byMultiples, byPrimes, type Goal, type Working } from './lessonSteps';
+import {
+  byFactors,
+  byLadder,
+  byMultiples,
+  byPrimes,
+  type Goal,
+  type Working,
+} from '../text/lessonText';
 
 interface MethodPlan {
   name: string;
@@ -18,21 +25,16 @@ export const METHODS: Record<Method, MethodPlan> = {
 
 export interface LessonPlan {
   goal: Goal;
-  /** Said on every visit, because children swap the two. */
-  meaning: string;
   methods: Method[];
 }
 
 export const LESSONS: Record<'lcmLesson' | 'gcfLesson', LessonPlan> = {
   lcmLesson: {
     goal: 'lcm',
-    meaning: 'The least common multiple (LCM) is the smallest number that both go into.',
     methods: ['multiples', 'ladder'],
   },
   gcfLesson: {
     goal: 'gcf',
-    meaning:
-      'The greatest common factor (GCF, also called HCF) is the largest number that goes into both.',
     methods: ['factors', 'primes', 'ladder'],
   },
 };

@@ -32,3 +32,11 @@ export function afterCommand(now: Playback, command: PlaybackCommand, last: numb
       return { step: 0, playing: false };
   }
 }
+
+/** Leaves room for slow frames within the 15 s that the longest list may take. */
+const LONGEST_AUTO_MS = 13_000;
+
+/** Long lists of multiples speed up. No other method has enough steps to need it. */
+export function autoPace(lastStep: number, stepMs: number): number {
+  return Math.min(stepMs, LONGEST_AUTO_MS / lastStep);
+}

@@ -70,7 +70,7 @@ function SegmentButton<Value>(props: SegmentButtonProps<Value>): ReactNode {
   const { value, label, testID, spoken } = segment;
   const color = segment.color ?? palette.accent;
   // Equal shares of one row, until large text outgrows them and they wrap.
-  const minWidth: DimensionValue = `${Math.floor(1000 / among) / 10}%`;
+  const minWidth: DimensionValue = `${Math.floor(10_000 / among) / 100}%`;
   return (
     <Tappable
       testID={testID}

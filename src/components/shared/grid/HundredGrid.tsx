@@ -23,7 +23,7 @@ interface HundredGridProps extends PropsWithChildren {
   /** The numbers that have a circle; without it, all that can be pressed. */
   circled?: readonly number[];
   /** A number to frame, such as the one just tapped. */
-  marked?: number | null;
+  marked?: number;
   labelOf: (n: number) => string;
   onPress: (n: number) => void;
 }

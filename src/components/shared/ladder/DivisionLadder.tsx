@@ -5,7 +5,7 @@ import { usePrevious } from '@/hooks/usePrevious';
 import { useViewport } from '@/hooks/useViewport';
 import type { Ladder } from '@/services/numbers/ladder';
 import { kindOf } from '@/services/numbers/primes';
-import type { StepNote } from '@/services/teaching/factorText';
+import type { StepNote } from '@/services/text/factorText';
 import { palette, space, textSize } from '@/theme';
 
 import { imageProps } from '../accessibility';

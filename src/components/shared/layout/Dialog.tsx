@@ -9,11 +9,12 @@ import { corner, palette, space } from '@/theme';
 
 import { IconButton } from '../controls/Buttons';
 import type { Size } from '../shapes/geometry';
-import { AppText, TITLE_GROWTH } from '../text/AppText';
+import { AppText, type AppTextProps, TITLE_GROWTH } from '../text/AppText';
 import { Scroller } from './Scroller';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
+  titleProps?: AppTextProps;
   onClose: () => void;
   testID?: string;
   /** For a picture, which needs to be given its room. Without it the dialog fits its content. */
@@ -30,7 +31,14 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 ];
 
 /** The app's one modal. A tap outside, Escape and Android's back button all close it. */
-export function Dialog({ title, onClose, testID, fill, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  titleProps,
+  onClose,
+  testID,
+  fill,
+  children,
+}: DialogProps): ReactNode {
   const { columnWidth, insets, gap, roomy, height } = useViewport();
   const outside = usePress(onClose);
   // Leaves a strip above and below the card in which a tap closes it.
@@ -63,7 +71,13 @@ export function Dialog({ title, onClose, testID, fill, children }: DialogProps):
           style={[styles.card, { width: fill?.width ?? columnWidth, height: fill?.height }]}
         >
           <View style={styles.top}>
-            <AppText heading={2} size="lg" mostGrowth={TITLE_GROWTH} style={styles.title}>
+            <AppText
+              heading={2}
+              size="lg"
+              mostGrowth={TITLE_GROWTH}
+              style={styles.title}
+              {...titleProps}
+            >
               {title}
             </AppText>
             <IconButton testID="close" aria-label="Close" icon={X} onPress={onClose} />

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useViewport } from '@/hooks/useViewport';
-import { writeCount } from '@/services/numbers/notation';
 import { countFrom } from '@/services/numbers/range';
 import { MOST_STARS } from '@/services/records/attempts';
+import { writeCount } from '@/services/text/phrases';
 import { palette } from '@/theme';
 
 import { imageProps } from '../accessibility';

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useViewport } from '@/hooks/useViewport';
-import type { Answers, Goal } from '@/services/teaching/lessonSteps';
+import type { Answers, Goal } from '@/services/text/lessonText';
 import { palette } from '@/theme';
 
 import { useAnnouncement } from '../accessibility';

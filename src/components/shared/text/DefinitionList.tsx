@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Definition } from '@/services/text/phrases';
 import { palette, space } from '@/theme';
 
 import { AppText } from './AppText';
-
-export type Definition = [topic: string, words: string];
 
 export function DefinitionList({ items }: { items: Definition[] }): ReactNode {
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
 import { useViewport } from '@/hooks/useViewport';
-import { keepSumsWhole } from '@/services/numbers/notation';
+import { keepSumsWhole } from '@/services/text/phrases';
 import { LINE_HEIGHT, textSize } from '@/theme';
 
 import { useAnnouncement } from '../accessibility';

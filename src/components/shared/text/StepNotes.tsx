@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { usePrevious } from '@/hooks/usePrevious';
 import { useViewport } from '@/hooks/useViewport';
-import { keepSumsWhole } from '@/services/numbers/notation';
-import type { StepNote } from '@/services/teaching/factorText';
+import type { StepNote } from '@/services/text/factorText';
+import { keepSumsWhole } from '@/services/text/phrases';
 import { palette, space, type TextSize } from '@/theme';
 
 import { Appear } from '../shapes/Appear';

@@ -4,7 +4,7 @@ import { useAnimatedProps } from 'react-native-reanimated';
 
 import { cellsOf, type FactorNode, parentsOf, splitsOf } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
-import { noteOn } from '@/services/teaching/factorText';
+import { noteOn } from '@/services/text/factorText';
 import { DIVISION_SHARE, palette } from '@/theme';
 
 import { AnimatedPath } from '../shapes/AnimatedPath';

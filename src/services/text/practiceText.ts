@@ -1,3 +1,10 @@
+import {
+  currentCell,
+  hasAnotherWay,
+  isAppsSplit,
+  type Practice,
+  type PracticeKey,
+} from '../activities/practice';
 import { type FactorNode, factorTree, splitBy, splitsOf } from '../numbers/factorTree';
 import { isComposite, smallestPrimeFactor } from '../numbers/primes';
 import type { FactorMethod } from '../teaching/factorStory';
@@ -8,14 +15,7 @@ import {
   primeEvidence,
   writeDivision,
   writeSplit,
-} from '../teaching/factorText';
-import {
-  currentCell,
-  hasAnotherWay,
-  isAppsSplit,
-  type Practice,
-  type PracticeKey,
-} from './practice';
+} from './factorText';
 
 export const PRIME_KEY = 'It’s prime';
 

@@ -1,11 +1,11 @@
 import { splitCount } from '../numbers/factorTree';
 import { gcf, ladderOf, lcm, leftColumn, type Rung } from '../numbers/ladder';
 import { listingSteps, listMultiples, rowBehind } from '../numbers/multiples';
-import { withArticle, writeList } from '../numbers/notation';
 import { factorsOf, isComposite, isPrime } from '../numbers/primes';
 import { matchPrimes } from '../numbers/sharedPrimes';
-import { gcfFromPrimes, writeAnswer } from './answers';
+import { gcfFromPrimes, writeAnswer } from './answerText';
 import type { StepNote } from './factorText';
+import { withArticle, writeList } from './phrases';
 
 export type Goal = 'lcm' | 'gcf';
 
@@ -114,13 +114,11 @@ export function byPrimes(a: number, b: number): Working {
   };
 }
 
-/** Leaves room for slow frames within the 15 s that the longest list may take. */
-const LONGEST_AUTO_MS = 13_000;
-
 /** Stands in for the steps' own lines when they pass too quickly to be read or spoken. */
 export const HURRYING_LINE = 'Adding to the row that is behind, until the rows meet.';
 
-/** Long lists of multiples speed up. No other method has enough steps to need it. */
-export function autoPace(lastStep: number, stepMs: number): number {
-  return Math.min(stepMs, LONGEST_AUTO_MS / lastStep);
-}
+/** Said on every visit, because children swap the two. */
+export const MEANINGS: Record<Goal, string> = {
+  lcm: 'LCM means least common multiple: the smallest number that both go into.',
+  gcf: 'GCF (or HCF) means greatest common factor. It is the largest factor of both.',
+};

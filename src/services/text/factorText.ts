@@ -1,6 +1,14 @@
 import { type Split, splitBy } from '../numbers/factorTree';
-import { type Power, powersOf, writeList, writePower, writeProduct } from '../numbers/notation';
-import { isPrime, kindOf, PRIMES, primesToTry, smallestPrimeFactor } from '../numbers/primes';
+import { type Power, powersOf, writePower, writeProduct } from '../numbers/notation';
+import {
+  isPrime,
+  kindOf,
+  type NumberKind,
+  PRIMES,
+  primesToTry,
+  smallestPrimeFactor,
+} from '../numbers/primes';
+import { writeList } from './phrases';
 
 export const writeSplit = ({ value, factor, rest }: Split): string =>
   `${value} = ${factor} × ${rest}`;
@@ -8,35 +16,43 @@ export const writeSplit = ({ value, factor, rest }: Split): string =>
 export const writeDivision = ({ value, factor, rest }: Split): string =>
   `${value} ÷ ${factor} = ${rest}`;
 
+const KIND_NAMES: Record<NumberKind, string> = {
+  prime: 'prime',
+  composite: 'composite',
+  neither: 'neither',
+};
+
+/** What a screen reader calls a number. */
+export const kindLabel = (n: number): string => `${n}, ${KIND_NAMES[kindOf(n)]}`;
+
+export const writeKind = (n: number): string => `${n} is ${KIND_NAMES[kindOf(n)]}`;
+
+/** The one definition of a prime. */
+export const justTwoFactors = (prime: number): string => `just two factors: 1 and ${prime}`;
+
 export function explainKind(n: number): string {
   switch (kindOf(n)) {
     case 'neither':
-      return '1 is neither prime nor composite: its only factor is 1.';
+      return '1 has only one factor. So it is not prime, and not composite.';
     case 'prime':
-      return `${n} is prime: only 1 and ${n} divide it.`;
+      return `${n} is prime. It has ${justTwoFactors(n)}.`;
     case 'composite':
-      return `${writeSplit(splitBy(n, smallestPrimeFactor(n)))}. It has factors besides 1 and ${n}, so it is composite.`;
+      return `${writeSplit(splitBy(n, smallestPrimeFactor(n)))}. It has more than two factors, so it is composite.`;
   }
 }
 
 export const alreadyPrime = (n: number): string => `${n} is already prime, so it cannot split.`;
 
 /** "2, 3 and 5 do not go into 29". */
-export const noneGoInto = (tried: number[], n: number): string =>
+const noneGoInto = (tried: number[], n: number): string =>
   `${writeList(tried)} ${tried.length > 1 ? 'do' : 'does'} not go into ${n}`;
-
-/** Why no more primes need trying: "7 × 7 is more than 29". */
-export function pastTheSquare(n: number): string {
-  const next = PRIMES[primesToTry(n).length];
-  return `${next} × ${next} is more than ${n}`;
-}
 
 /** A child knows the one-digit primes by sight, but has to test a larger one. */
 export const isPrimeBySight = (n: number): boolean => n < 10 && isPrime(n);
 
 /** What shows a number past 10 to be prime. */
 export function primeEvidence(n: number): string {
-  return `${noneGoInto(primesToTry(n), n)}, and ${pastTheSquare(n)}.`;
+  return `${noneGoInto(primesToTry(n), n)}. It has ${justTwoFactors(n)}.`;
 }
 
 const addsDigits = (n: number): boolean => n > 10 && smallestPrimeFactor(n) === 3;

@@ -1,10 +1,3 @@
-import { type FactorNode, nextToSplit, splitBy } from '../numbers/factorTree';
-import { withArticle, writeCount } from '../numbers/notation';
-import { isPrime } from '../numbers/primes';
-import { type Region, REGIONS } from '../numbers/sharedPrimes';
-import { gcfFromPrimes, writeAnswer } from '../teaching/answers';
-import { alreadyPrime, explainKind, explainSplit } from '../teaching/factorText';
-import type { Answers, Goal } from '../teaching/lessonSteps';
 import {
   canAdvance,
   type GuidedState,
@@ -12,32 +5,25 @@ import {
   OWN_SIDE,
   placedPrimes,
   treeInHand,
-} from './guided';
-import type { RoundState, SortKind } from './sortingRound';
-import type { Verdict } from './verdict';
+} from '../activities/guided';
+import { type FactorNode, nextToSplit, splitBy } from '../numbers/factorTree';
+import type { NumberPair } from '../numbers/numberPair';
+import { type Region, REGIONS } from '../numbers/sharedPrimes';
+import { gcfFromPrimes, writeAnswer } from './answerText';
+import { alreadyPrime, explainSplit } from './factorText';
+import type { Answers, Goal } from './lessonText';
+import { type Definition, withArticle, writeHoldTime } from './phrases';
 
-const writeHoldTime = (holdMs: number): string => writeCount(holdMs / 1000, 'second');
+export const SETUP_TEXT = {
+  prompt: 'Pick two composite numbers.',
+  hiddenPairs: 'A prime cannot split. Saved pairs with a prime are hidden here.',
+};
 
-export function writeFound({ tiles }: RoundState): string {
-  const targets = tiles.filter(({ target }) => target);
-  return `Found ${targets.filter(({ placed }) => placed).length} of ${targets.length}`;
-}
-
-export function roundPrompt(kind: SortKind, holdMs: number): string {
-  return kind === 'prime'
-    ? 'Drag every prime into the circle. Leave the composites out.'
-    : `Drag every composite into the circle. Hold one there for ${writeHoldTime(holdMs)} to split it.`;
-}
-
-export function explainTileDrop(value: number, verdict: Verdict, holdMs: number): string {
-  if (verdict === 'wrong') return explainKind(value);
-  return isPrime(value)
-    ? `Yes! ${explainKind(value)}`
-    : `Yes! ${value} is composite. Hold it for ${writeHoldTime(holdMs)} to see its primes.`;
-}
-
-export const placeBeforeHolding = (value: number): string =>
-  `Put ${value} in the circle first, then hold it.`;
+export const guidedPlan = ([a, b]: NumberPair): Definition[] => [
+  ['Steps 1 and 2', `Split ${a} and ${b} into primes.`],
+  ['Step 3', 'Sort the primes into two circles.'],
+  ['Step 4', 'Find the greatest common factor (GCF). Find the least common multiple (LCM).'],
+];
 
 export function guidedInstruction(state: GuidedState, holdMs: number): string {
   if (canAdvance(state)) {

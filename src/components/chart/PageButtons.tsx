@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Button } from '@/components/shared/controls/Buttons';
+import { AGAIN, type Caption } from '@/services/text/dotsText';
+
+export interface PageProps {
+  caption: Caption;
+  sieving: boolean;
+  onNext: () => void;
+  /** Given for a tapped composite. */
+  onSplit?: () => void;
+}
+
+type PageButtonProps = PageProps & { style: StyleProp<ViewStyle> };
+
+export function NextPageButton({
+  caption: { next },
+  sieving,
+  onNext,
+  style,
+}: PageButtonProps): ReactNode {
+  const testID = sieving ? 'sieve-next' : 'next-pair';
+  return (
+    next && (
+      <Button
+        key={testID}
+        testID={testID}
+        nextToDo
+        label={next}
+        look={next === AGAIN ? 'quiet' : 'main'}
+        compact
+        onPress={onNext}
+        style={style}
+      />
+    )
+  );
+}
+
+/** It is the main button once the number has no new page to show. */
+export function SplitButton({
+  caption: { dots, next = AGAIN },
+  onSplit,
+  style,
+}: PageButtonProps): ReactNode {
+  return (
+    onSplit && (
+      <Button
+        testID="split-it"
+        label={`Split ${dots.count}`}
+        look={next === AGAIN ? 'main' : 'quiet'}
+        compact
+        onPress={onSplit}
+        style={style}
+      />
+    )
+  );
+}

@@ -1,0 +1,39 @@
+import { factorTree, splitsOf } from '../numbers/factorTree';
+import { divisionsOf, ladderOf } from '../numbers/ladder';
+import { FACTORABLE_RULE } from '../numbers/parse';
+import { isPrime, primeFactors } from '../numbers/primes';
+import { type FactorMethod, storyLength } from '../teaching/factorStory';
+import type { Playback } from '../teaching/playback';
+import {
+  explainKind,
+  explainSplit,
+  isPrimeBySight,
+  primeEvidence,
+  writeDivision,
+} from './factorText';
+
+function ending(n: number, method: FactorMethod): string {
+  const last = Math.max(...primeFactors(n));
+  const stop =
+    method === 'tree'
+      ? 'Only primes are left, and primes cannot split.'
+      : 'No prime goes into 1, so we stop.';
+  if (isPrimeBySight(last)) return stop;
+  return `${primeEvidence(last)} So ${last} is prime.`;
+}
+
+/** Steps that play pass too quickly to be read, so they share one line. */
+export function storyLine(n: number, method: FactorMethod, { step, playing }: Playback): string {
+  if (isPrime(n)) return explainKind(n);
+  if (step === storyLength(n, method)) return ending(n, method);
+  if (playing || step === 0) {
+    return method === 'tree'
+      ? `We split ${n} until only primes are left.`
+      : `We divide ${n} by primes until we get to 1.`;
+  }
+  return method === 'tree'
+    ? explainSplit(splitsOf(factorTree(n))[step - 1])
+    : explainSplit(divisionsOf(ladderOf([n]))[step - 1], writeDivision);
+}
+
+export const NOT_SPLITTABLE = `Only ${FACTORABLE_RULE} can be split here. Go back and pick one.`;
