@@ -41,6 +41,9 @@ test('the player pauses, steps, skips and replays, and both tabs keep step', asy
   expect(await child.values('node-prime')).toEqual(paused);
   await child.tap('skip', 'step-back');
   await expect(child.el('message')).toHaveText('6 is even. So 6 = 2 × 3.');
+  await child.tap('tab-division');
+  await expect(child.el('message')).toHaveText('6 is even. So 6 ÷ 2 = 3.');
+  await child.tap('tab-tree');
   await child.tap('step-back', 'step-back', 'step-back', 'step-back', 'step-forward');
   expect(await child.labels('split-reason')).toEqual(['96 is even', '48 is even']);
   await expect(child.el('product')).toHaveText('96 = 2 × 2 × 24');

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { splitCount } from '@/services/numbers/factorTree';
-import { type FactorMethod, primesFound, storyLength } from '@/services/teaching/factorStory';
+import { type FactorMethod, storyLength } from '@/services/teaching/factorStory';
 
+import { useStepMs } from './usePacing';
 import { type StepPlayer, useStepPlayer } from './useStepPlayer';
 
 export interface FactorStory {
@@ -12,18 +13,21 @@ export interface FactorStory {
 }
 
 /** One player drives the tree and the ladder, so a switch midway shows the same step both ways. */
-export function useFactorStory(n: number, stepMs: number, first: FactorMethod): FactorStory {
+export function useFactorStory(n: number, first: FactorMethod): FactorStory {
   const [method, setMethod] = useState(first);
   const [switched, setSwitched] = useState(false);
+  const stepMs = useStepMs();
   const player = useStepPlayer({ lastStep: storyLength(n, method), stepMs, autoplay: true });
   return {
     method,
     player,
     chooseMethod: (next) => {
       if (next === method) return;
+      const { step, lastStep, playing, send } = player;
       // A picture that the child has not yet seen plays, rather than appearing finished.
-      const allFound = primesFound(n, method, player.step) > splitCount(n);
-      if (allFound) player.send(switched ? 'skip' : 'replay');
+      if (step === lastStep) send(switched ? 'skip' : 'replay');
+      // A tree has no step for the ladder's last rung, so its last split stands in.
+      else if (step > splitCount(n) && !playing) send('back');
       setSwitched(true);
       setMethod(next);
     },

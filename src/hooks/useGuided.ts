@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 
 import { type GuidedState, judgeLeaf, treeInHand } from '@/services/activities/guided';
-import { cellsOf } from '@/services/numbers/factorTree';
+import { cellWithId } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Region } from '@/services/numbers/sharedPrimes';
 import { explainCellHold, explainLeafDrop } from '@/services/text/guidedText';
@@ -51,7 +51,7 @@ export function useGuided(): Guided {
     hold: (id) => {
       const { guided, splitGuidedCell } = store();
       if (!guided) return;
-      setFeedback(explainCellHold(cellsOf(treeInHand(guided))[id]));
+      setFeedback(explainCellHold(cellWithId(treeInHand(guided), id)));
       splitGuidedCell(id);
     },
     drop: (index, region) => {

@@ -13,6 +13,7 @@ import { autoPace, type PlaybackCommand } from '@/services/teaching/playback';
 import { type Answers, HURRYING_LINE } from '@/services/text/lessonText';
 
 import { useAttempt } from './useAttempt';
+import { useStepMs } from './usePacing';
 import { type StepPlayer, useStepPlayer } from './useStepPlayer';
 
 interface Lesson {
@@ -26,7 +27,8 @@ interface Lesson {
   setPicking: (picking: boolean) => void;
 }
 
-export function useLesson(activity: keyof typeof LESSONS, stepMs: number): Lesson {
+export function useLesson(activity: keyof typeof LESSONS): Lesson {
+  const stepMs = useStepMs();
   const { goal, methods } = LESSONS[activity];
   const [visit, setVisit] = useState(OPENING_VISIT);
   const [method, setMethod] = useState(methods[0]);

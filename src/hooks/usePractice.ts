@@ -1,15 +1,21 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { nextNumber } from '@/services/activities/nextNumber';
 import {
-  beginPractice,
   chooseCell,
-  currentCell,
   type Practice,
   type PracticeKey,
   pressKey,
-  undoSplit,
+  undoKey,
 } from '@/services/activities/practice';
+import {
+  solvesOf,
+  startAgain,
+  tabWithWork,
+  visitOn,
+  withWorking,
+} from '@/services/activities/practiceVisit';
 import type { FactorMethod } from '@/services/teaching/factorStory';
 
 import { useSounds } from './useSounds';
@@ -21,31 +27,29 @@ export interface PracticeActions {
   choose: (id: number) => void;
   undo: () => void;
   restart: () => void;
+  nextNumber: () => void;
 }
 
-interface YourTurnState {
+interface PracticeState {
   /** Whether the child is working, and not watching. */
   active: boolean;
   practice: Practice;
+  /** How many numbers the child has finished in this visit. */
+  done: number;
   actions: PracticeActions;
   start: (method: FactorMethod) => void;
   stop: () => void;
 }
 
-const freshFor = (n: number): Record<FactorMethod, Practice> => ({
-  tree: beginPractice(n, 'tree'),
-  division: beginPractice(n, 'division'),
-});
-
-/** Each tab keeps its own working, also while the child goes back to watch. None of it is stored. */
-export function usePractice(n: number): YourTurnState {
+/** The child's work stays while they go back to watch. None of it is stored. */
+export function usePractice(n: number, onChange: (n: number) => void): PracticeState {
   const [active, setActive] = useState(false);
   const [method, setMethod] = useState<FactorMethod>('tree');
-  const [workings, setWorkings] = useState(() => freshFor(n));
+  const [visit, setVisit] = useState(() => visitOn(n));
   const play = useSounds(active);
-  if (workings.tree.tree.value !== n) setWorkings(freshFor(n));
-  const practice = workings[method];
-  const update = (next: Practice): void => setWorkings({ ...workings, [next.method]: next });
+  if (visit.n !== n) setVisit(visitOn(n, solvesOf(visit)));
+  const practice = visit.workings[method];
+  const update = (next: Practice): void => setVisit(withWorking(visit, next));
 
   // The keys keep one handler each, so that a press does not redraw them all.
   const press = useLatestCallback((key: PracticeKey, repeated: boolean) => {
@@ -54,21 +58,22 @@ export function usePractice(n: number): YourTurnState {
     if (next.answer) play(next.answer.verdict);
     update(next);
   });
-  const undo = useLatestCallback(() => update(undoSplit(practice)));
+  const undo = useLatestCallback(() => update(undoKey(practice)));
 
   return {
     active,
     practice,
+    done: solvesOf(visit).length,
     actions: {
       chooseMethod: setMethod,
       press,
       choose: (id) => update(chooseCell(practice, id)),
       undo,
-      restart: () => update(beginPractice(n, method)),
+      restart: () => setVisit(startAgain(visit, method)),
+      nextNumber: () => onChange(nextNumber(solvesOf(visit), Math.random)),
     },
-    start: (on) => {
-      if (!currentCell(workings[on])) update(beginPractice(n, on));
-      setMethod(on);
+    start: (wanted) => {
+      setMethod(tabWithWork(visit, wanted));
       setActive(true);
     },
     stop: () => setActive(false),

@@ -1,16 +1,14 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { type ReactNode, useEffect } from 'react';
 
+import { Practicing } from '@/components/factorization/Practicing';
 import { Watching } from '@/components/factorization/Watching';
-import { YourTurn } from '@/components/practice/YourTurn';
 import { IconButton } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Screen } from '@/components/shared/layout/Screen';
 import { Message } from '@/components/shared/text/Message';
-import { useStepMs } from '@/hooks/usePacing';
 import { usePractice } from '@/hooks/usePractice';
 import type { ScreenProps } from '@/navigation/routes';
-import { harderNumber } from '@/services/activities/harderNumber';
 import { readFactorable } from '@/services/numbers/parse';
 import { isComposite } from '@/services/numbers/primes';
 import { NOT_SPLITTABLE } from '@/services/text/storyText';
@@ -34,9 +32,8 @@ export function FactorizationScreen({
 }
 
 function Factorization({ n, onChange }: { n: number; onChange: (n: number) => void }): ReactNode {
-  const stepMs = useStepMs();
   const showOnChart = useStore((state) => state.showOnChart);
-  const { active, practice, actions, start, stop } = usePractice(n);
+  const { active, practice, done, actions, start, stop } = usePractice(n, onChange);
 
   // The chart's card is about this number when the child goes back.
   useEffect(() => showOnChart(n), [n, showOnChart]);
@@ -48,19 +45,13 @@ function Factorization({ n, onChange }: { n: number; onChange: (n: number) => vo
       action={active && <IconButton testID="watch" icon={Eye} label="Watch" onPress={stop} />}
     >
       {active ? (
-        <YourTurn
-          practice={practice}
-          actions={actions}
-          stepMs={stepMs}
-          onNextNumber={() => onChange(harderNumber(n))}
-        />
+        <Practicing practice={practice} done={done} actions={actions} />
       ) : (
         <Watching
           key={n}
           n={n}
-          stepMs={stepMs}
           firstMethod={practice.method}
-          onYourTurn={isComposite(n) ? start : undefined}
+          onPractice={isComposite(n) ? start : undefined}
         />
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { GuidedSteps } from '@/components/guided/GuidedSteps';
 import { BoardScreen } from '@/components/shared/layout/BoardScreen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGuided } from '@/hooks/useGuided';
-import { useHoldMs, useStepMs } from '@/hooks/usePacing';
+import { useHoldMs } from '@/hooks/usePacing';
 import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { useStore } from '@/store';
 
@@ -14,15 +14,12 @@ export function GuidedScreen(): ReactNode {
   const { back } = useAppNavigation();
   const saved = useStore((state) => state.pairs);
   const holdMs = useHoldMs();
-  const stepMs = useStepMs();
   const { state, start, ...guided } = useGuided();
 
   return (
     <BoardScreen spread title={ACTIVITY_TITLES.guided}>
       {state === null && <GuidedSetup saved={saved} onStart={start} />}
-      {state && state.step < 4 && (
-        <GuidedSteps state={state} holdMs={holdMs} stepMs={stepMs} {...guided} />
-      )}
+      {state && state.step < 4 && <GuidedSteps state={state} holdMs={holdMs} {...guided} />}
       {state?.step === 4 && <GuidedAnswers state={state} onFinish={back} />}
     </BoardScreen>
   );

@@ -12,7 +12,6 @@ import { AnswerLines } from '@/components/shared/text/AnswerLines';
 import { AppText } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
 import { useLesson } from '@/hooks/useLesson';
-import { useStepMs } from '@/hooks/usePacing';
 import type { ScreenProps } from '@/navigation/routes';
 import { CHART_NUMBERS } from '@/services/numbers/range';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
@@ -34,12 +33,9 @@ function tabOf(value: Method): Segment<Method> {
 export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): ReactNode {
   const activity = ACTIVITIES[route.name];
   const { goal, methods } = LESSONS[activity];
-  const stepMs = useStepMs();
   const saved = useStore((state) => state.pairs);
-  const { pair, method, line, answers, player, choosePair, chooseMethod, setPicking } = useLesson(
-    activity,
-    stepMs
-  );
+  const { pair, method, line, answers, player, choosePair, chooseMethod, setPicking } =
+    useLesson(activity);
   const { steps } = METHODS[method];
 
   // On a small phone the tallest pictures do not fit, and their ending is at the bottom.
@@ -76,13 +72,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
             <AppText centered color={palette.muted} style={styles.meaning}>
               {MEANINGS[goal]}
             </AppText>
-            <MethodPicture
-              key={pair.join()}
-              method={method}
-              pair={pair}
-              step={player.step}
-              stepMs={stepMs}
-            />
+            <MethodPicture key={pair.join()} method={method} pair={pair} step={player.step} />
           </PictureCard>
         }
       >

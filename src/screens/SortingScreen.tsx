@@ -9,7 +9,7 @@ import { StatusLine } from '@/components/shared/text/StatusLine';
 import { RoundResult } from '@/components/sorting/RoundResult';
 import { SortingBoard } from '@/components/sorting/SortingBoard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useHoldMs, useStepMs } from '@/hooks/usePacing';
+import { useHoldMs } from '@/hooks/usePacing';
 import { useSortingRound } from '@/hooks/useSortingRound';
 import { useViewport } from '@/hooks/useViewport';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,7 +26,6 @@ export function SortingScreen({ route }: ScreenProps<keyof typeof GAMES>): React
   const { width, columnWidth, height, wide } = useViewport();
   const { back } = useAppNavigation();
   const holdMs = useHoldMs();
-  const stepMs = useStepMs();
   const { round, message, result, opened, drop, hold, closeOpened, playAgain } = useSortingRound(
     activity,
     kind
@@ -66,7 +65,7 @@ export function SortingScreen({ route }: ScreenProps<keyof typeof GAMES>): React
           onClose={closeOpened}
           fill={{ width: wide ? width : columnWidth, height }}
         >
-          <Watching key={opened} n={opened} stepMs={stepMs} />
+          <Watching key={opened} n={opened} />
         </Dialog>
       )}
     </BoardScreen>

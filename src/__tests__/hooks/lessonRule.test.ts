@@ -29,7 +29,7 @@ const moves = fc.array(
 
 /** Plays one visit, and keeps a diary of what the child saw of each pair. */
 function visit(activity, script) {
-  const { result, unmount } = renderHook(() => useLesson(activity, 600));
+  const { result, unmount } = renderHook(() => useLesson(activity));
   const { methods } = LESSONS[activity];
   const diary = [{ pair: [12, 18], ms: 0, untouched: true }];
   const now = () => diary.at(-1);

@@ -34,7 +34,7 @@ describe('factorization', () => {
     [3, '3 is prime'],
   ])('%i divides because %s', (n, reason) => expect(splitReason(n)).toBe(reason));
 
-  test.each(['tree', 'division'])(
+  test.each(['tree', 'ladder'])(
     'on the %s, every reason names its number and is true of it',
     (method) => {
       for (const n of upTo(100).filter(composite)) {
@@ -55,31 +55,31 @@ describe('factorization', () => {
           value /= factor;
         }
         const largest = primesOf(n).at(-1);
-        expect([faultsIn(lineAt(last)), lineAt(last).includes(`So ${largest} is prime`)]).toEqual([
-          [],
-          largest > 7,
-        ]);
+        expect([
+          faultsIn(lineAt(last)),
+          lineAt(last).includes(`${largest}, so it is prime`),
+        ]).toEqual([[], largest > 7]);
       }
     }
   );
 
   test.each([
     [72, 'tree', 0, 'We split 72 until only primes are left.'],
-    [72, 'division', 0, 'We divide 72 by primes until we get to 1.'],
+    [72, 'ladder', 0, 'We divide 72 by primes until we get to 1.'],
     [87, 'tree', 1, 'Add the digits of 87: 8 + 7 = 15, and 3 goes into 15. So 87 = 3 × 29.'],
-    [72, 'tree', 5, 'Only primes are left, and primes cannot split.'],
-    [72, 'division', 6, 'No prime goes into 1, so we stop.'],
+    [72, 'tree', 5, 'Only primes are left. The prime factorization of 72 is 2³ × 3².'],
+    [72, 'ladder', 6, 'We stop at 1. The prime factorization of 72 is 2³ × 3².'],
     [
       58,
       'tree',
       2,
-      '2, 3 and 5 do not go into 29. It has just two factors: 1 and 29. So 29 is prime.',
+      '2, 3 and 5 do not go into 29, so it is prime. The prime factorization of 58 is 2 × 29.',
     ],
     [
       22,
-      'division',
+      'ladder',
       3,
-      '2 and 3 do not go into 11. It has just two factors: 1 and 11. So 11 is prime.',
+      '2 and 3 do not go into 11, so it is prime. The prime factorization of 22 is 2 × 11.',
     ],
     [23, 'tree', 0, '23 is prime. It has just two factors: 1 and 23.'],
   ])('%i on the %s at step %i says: %s', (n, method, step, line) => {

@@ -2,15 +2,27 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { imageProps } from '@/components/shared/accessibility';
+import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { Equation } from '@/components/shared/text/Equation';
 import { useViewport } from '@/hooks/useViewport';
 import { powersOf, writePower } from '@/services/numbers/notation';
 import { isPrime } from '@/services/numbers/primes';
-import { speakFactorization, writeFactorization } from '@/services/text/factorText';
+import { explainPower, speakFactorization, writeFactorization } from '@/services/text/factorText';
 import { palette } from '@/theme';
 
-/** "72 = 2³ × 3²". A power turns green once all its primes are among those `found`. */
-export function ExponentLine({ n, found }: { n: number; found: number }): ReactNode {
+interface ExponentLineProps {
+  n: number;
+  /** A power turns green once all its primes are among this many. */
+  found: number;
+  /** Gives the result its name above it. */
+  named: boolean;
+  /** Until then, the line that explains a power only keeps its room. */
+  explained: boolean;
+}
+
+/** "72 = 2³ × 3²". */
+export function ExponentLine({ n, found, named, explained }: ExponentLineProps): ReactNode {
+  const meaning = explainPower(n);
   const { roomy } = useViewport();
   const text = writeFactorization(n);
   const powers = powersOf(n).map((power, index) => (
@@ -25,11 +37,23 @@ export function ExponentLine({ n, found }: { n: number; found: number }): ReactN
     </Fragment>
   ));
   return (
-    <View {...imageProps(speakFactorization(n))}>
-      <Equation testID="result" text={text} size={roomy ? 'xxl' : 'xl'}>
-        {isPrime(n) ? text : [`${n} = `, ...powers]}
-      </Equation>
-    </View>
+    <>
+      {named && (
+        <AppText size="xs" centered color={palette.muted} {...FIXED_SIZE}>
+          Prime factorization
+        </AppText>
+      )}
+      <View {...imageProps(speakFactorization(n))}>
+        <Equation testID="result" text={text} size={roomy ? 'xxl' : 'xl'}>
+          {isPrime(n) ? text : [`${n} = `, ...powers]}
+        </Equation>
+      </View>
+      {meaning && (
+        <AppText testID="power-meaning" centered {...FIXED_SIZE}>
+          {explained ? meaning : '\u00a0'}
+        </AppText>
+      )}
+    </>
   );
 }
 

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/layout/Card';
 import { SNAP } from '@/components/shared/tree/divisionShapes';
 import { lookByKind } from '@/components/shared/tree/FactorTree';
+import { useDivisionMs } from '@/hooks/usePacing';
 import { useTrailingStep } from '@/hooks/useTrailingStep';
 import { useViewport } from '@/hooks/useViewport';
 import { factorTree, leavesOf } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
 import { type FactorMethod, primesFound, storyLength } from '@/services/teaching/factorStory';
-import { DIVISION_SHARE, space } from '@/theme';
+import { space } from '@/theme';
 
 import { ExponentLine } from './ExponentLine';
 import { PowerBraces } from './PowerBraces';
@@ -19,14 +20,15 @@ interface FactorResultProps {
   n: number;
   method: FactorMethod;
   step: number;
-  stepMs: number;
 }
 
 /** The product as it stands at this step, and under it the exponent form. */
-export function FactorResult({ n, method, step, stepMs }: FactorResultProps): ReactNode {
-  const { wide } = useViewport();
+export function FactorResult({ n, method, step }: FactorResultProps): ReactNode {
+  const { wide, roomy } = useViewport();
+  const divisionMs = useDivisionMs();
+  const ended = step === storyLength(n, method);
   // A tree shows a split's numbers only once its cells have parted.
-  const shownStep = useTrailingStep(step, method === 'tree' ? stepMs * DIVISION_SHARE * SNAP : 0);
+  const shownStep = useTrailingStep(step, method === 'tree' ? divisionMs * SNAP : 0);
   const terms = leavesOf(factorTree(n, shownStep)).map((cell) => ({
     value: cell.value,
     look: lookByKind(cell),
@@ -36,16 +38,21 @@ export function FactorResult({ n, method, step, stepMs }: FactorResultProps): Re
       {!isPrime(n) && (
         <View style={styles.product}>
           <ProductRow testID="product" n={n} terms={terms} />
-          <PowerBraces n={n} shown={step === storyLength(n, method)} />
+          <PowerBraces n={n} afterLead shown={ended} />
         </View>
       )}
-      <ExponentLine n={n} found={primesFound(n, method, shownStep)} />
+      <ExponentLine
+        n={n}
+        found={primesFound(n, shownStep)}
+        named={roomy && !isPrime(n)}
+        explained={ended}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', padding: space.xs },
-  grow: { flexGrow: 1 },
-  product: { alignItems: 'flex-end' },
+  grow: { flexGrow: 1, padding: 0 },
+  product: { alignItems: 'center' },
 });

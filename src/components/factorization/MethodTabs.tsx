@@ -5,7 +5,7 @@ import type { FactorMethod } from '@/services/teaching/factorStory';
 
 const TABS: Segment<FactorMethod>[] = [
   { value: 'tree', label: 'Factor tree', testID: 'tab-tree' },
-  { value: 'division', label: 'Division', testID: 'tab-division' },
+  { value: 'ladder', label: 'Division', testID: 'tab-division' },
 ];
 
 interface MethodTabsProps {

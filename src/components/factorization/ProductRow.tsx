@@ -12,7 +12,7 @@ import { primeFactors } from '@/services/numbers/primes';
 import { palette, timings } from '@/theme';
 
 export interface Term {
-  value: number;
+  value: number | '?';
   look: DiscLook;
   /** The place that it slides here from. */
   from?: number;
@@ -35,6 +35,12 @@ export function useTermRadius(n: number): number {
   return Math.round(Math.min(fitting, (roomy ? (wide ? 20 : 16) : 13) * zoom));
 }
 
+/** The width of "72 = ". */
+export const leadWidth = (n: number, radius: number): number =>
+  (1.6 + 0.75 * `${n}`.length) * radius;
+
+const UNKNOWN: Term = { value: '?', look: 'open' };
+
 interface ProductRowProps {
   n: number;
   /** Leaves out the "72 = ". */
@@ -46,9 +52,10 @@ interface ProductRowProps {
 /** Numbers in their circles, written out as a product. */
 export function ProductRow({ n, bare, terms, testID }: ProductRowProps): ReactNode {
   const radius = useTermRadius(n);
-  const product = terms.map(({ value }) => value).join(' times ');
   // Before the first split, "72 = 72" would say nothing.
-  const lead = terms.length > 1 && !bare && n;
+  const shown = terms.length > 1 ? terms : [UNKNOWN, UNKNOWN];
+  const product = shown.map(({ value }) => (value === '?' ? 'what' : value)).join(' times ');
+  const lead = !bare && n;
   return (
     <View
       testID={testID}
@@ -56,9 +63,14 @@ export function ProductRow({ n, bare, terms, testID }: ProductRowProps): ReactNo
       style={styles.row}
     >
       {lead && (
-        <PictureText style={{ fontSize: Math.round(1.15 * radius) }}>{`${lead} = `}</PictureText>
+        <PictureText
+          style={[
+            styles.lead,
+            { width: leadWidth(n, radius), fontSize: Math.round(1.15 * radius) },
+          ]}
+        >{`${lead} = `}</PictureText>
       )}
-      {terms.map(({ value, look, from }, place) => {
+      {shown.map(({ value, look, from }, place) => {
         const disc = <Disc value={value} radius={radius} look={look} />;
         return (
           <Fragment key={place}>
@@ -104,5 +116,6 @@ function Slide({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  lead: { textAlign: 'center' },
   times: { textAlign: 'center', color: palette.muted },
 });

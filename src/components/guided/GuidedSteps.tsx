@@ -19,12 +19,11 @@ import { SplitStep } from './SplitStep';
 interface GuidedStepsProps extends Omit<Guided, 'start'> {
   state: GuidedState;
   holdMs: number;
-  stepMs: number;
 }
 
 /** Steps 1 to 3, in which the child holds and drags. */
 export function GuidedSteps(props: GuidedStepsProps): ReactNode {
-  const { state, feedback, hold, drop, next, holdMs, stepMs } = props;
+  const { state, feedback, hold, drop, next, holdMs } = props;
   const { wide } = useViewport();
   const { step, mistakes } = state;
   const instruction = guidedInstruction(state, holdMs);
@@ -45,13 +44,7 @@ export function GuidedSteps(props: GuidedStepsProps): ReactNode {
       action={<Button testID="next" label="Next" disabled={!canAdvance(state)} onPress={next} />}
     >
       {step <= 2 ? (
-        <SplitStep
-          key={step}
-          tree={treeInHand(state)}
-          holdMs={holdMs}
-          stepMs={stepMs}
-          onHold={hold}
-        />
+        <SplitStep key={step} tree={treeInHand(state)} holdMs={holdMs} onHold={hold} />
       ) : (
         <Slot minHeight={LEAST_PLACING_HEIGHT}>
           {(size) => <PlaceStep state={state} onDrop={drop} {...size} />}

@@ -14,11 +14,10 @@ import { isPrime } from '@/services/numbers/primes';
 interface SplitStepProps {
   tree: FactorNode;
   holdMs: number;
-  stepMs: number;
   onHold: (id: number) => void;
 }
 
-export function SplitStep({ tree, holdMs, stepMs, onHold }: SplitStepProps): ReactNode {
+export function SplitStep({ tree, holdMs, onHold }: SplitStepProps): ReactNode {
   const { zoom } = useViewport();
   const holdable: CellControl = ({ id, value, radius, box, testID, label, children }) => (
     <Holdable
@@ -40,7 +39,6 @@ export function SplitStep({ tree, holdMs, stepMs, onHold }: SplitStepProps): Rea
           <FactorTree
             tree={tree}
             layout={layOutNotedTree(tree.value, size, LARGEST_RADIUS * zoom)}
-            stepMs={stepMs}
             control={holdable}
             {...size}
           />

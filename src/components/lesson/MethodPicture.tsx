@@ -13,7 +13,6 @@ import { PairedTrees } from './PairedTrees';
 interface PictureProps {
   pair: NumberPair;
   step: number;
-  stepMs: number;
 }
 
 const PICTURES: Record<Method, ComponentType<PictureProps>> = {

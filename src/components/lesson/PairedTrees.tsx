@@ -23,18 +23,17 @@ import { corner, palette, textSize } from '@/theme';
 interface PairedTreesProps {
   pair: NumberPair;
   step: number;
-  stepMs: number;
 }
 
 /** Both trees and, once they are grown, their primes lined up so that each pair can be looped. */
-export function PairedTrees({ pair, step, stepMs }: PairedTreesProps): ReactNode {
+export function PairedTrees({ pair, step }: PairedTreesProps): ReactNode {
   const { zoom } = useViewport();
   const grown = growingSteps(...pair);
   const tree = (n: number, size: Size): ReactNode => {
     const layout = layOutPlannedTree(n, size, LARGEST_RADIUS * zoom, grown);
     return (
       <>
-        <FactorTree tree={factorTree(n, step)} layout={layout} stepMs={stepMs} {...size} />
+        <FactorTree tree={factorTree(n, step)} layout={layout} {...size} />
         {isPrime(n) && (
           <AppText
             {...FIXED_SIZE}

@@ -1,20 +1,16 @@
 import {
-  cellsOf,
   type FactorNode,
   leavesOf,
   loneCell,
-  parentsOf,
   type Split,
   splitBy,
   splitLeaf,
   splitsOf,
-  unsplit,
 } from '../numbers/factorTree';
 import type { Ladder } from '../numbers/ladder';
-import { isPrime, primesToTry, smallestPrimeFactor } from '../numbers/primes';
+import { isPrime, isPrimeBySight, primesToTry, smallestPrimeFactor } from '../numbers/primes';
 import { countFrom, LARGEST } from '../numbers/range';
 import type { FactorMethod } from '../teaching/factorStory';
-import { isPrimeBySight } from '../text/factorText';
 import type { Verdict } from './verdict';
 
 export type PracticeKey = number | 'prime';
@@ -22,7 +18,7 @@ export type PracticeKey = number | 'prime';
 /** A tree's keys reach the smaller side of every factor pair up to 100. */
 export const NUMBER_KEYS: Record<FactorMethod, readonly number[]> = {
   tree: countFrom(2, 10),
-  division: primesToTry(LARGEST),
+  ladder: primesToTry(LARGEST),
 };
 
 /** The child's own working on one number. A ladder is a tree in which each split takes off a prime. */
@@ -34,21 +30,26 @@ export interface Practice {
   /** The id of the cell that the keys act on, while it stays open. */
   chosen: number;
   /** How many wrong keys each cell has had, by id. */
-  misses: Record<number, number>;
+  wrongKeys: Record<number, number>;
+  /** The number that each wrong key was pressed on. Undo does not take these back. */
+  missed: number[];
+  /** The working as it stood before the latest right key. */
+  previous?: Practice;
   /** The latest key, until the child does something else. */
   answer?: { cell: FactorNode; key: PracticeKey; verdict: Verdict };
 }
 
 export function beginPractice(n: number, method: FactorMethod): Practice {
-  return { method, tree: loneCell(n), confirmed: [], chosen: 0, misses: {} };
+  return { method, tree: loneCell(n), confirmed: [], chosen: 0, wrongKeys: {}, missed: [] };
 }
 
 /** The leaves that are still to be split or called prime. */
 export function openCells({ method, tree, confirmed }: Practice): FactorNode[] {
-  // A ladder's divisors are the left children, whose ids are odd.
-  const settled = ({ id, value }: FactorNode): boolean =>
-    method === 'tree' ? isPrimeBySight(value) : id % 2 === 1;
-  return leavesOf(tree).filter((cell) => !settled(cell) && !confirmed.includes(cell.id));
+  const leaves = leavesOf(tree);
+  // On a ladder, every leaf but the last is a prime that the child has divided by.
+  const unsettled =
+    method === 'tree' ? leaves.filter(({ value }) => !isPrimeBySight(value)) : leaves.slice(-1);
+  return unsettled.filter(({ id }) => !confirmed.includes(id));
 }
 
 /** Undefined once the working is finished. */
@@ -59,13 +60,14 @@ export function currentCell(practice: Practice): FactorNode | undefined {
 
 /** On a ladder, dividing a prime by itself says the same as "It's prime". */
 const saysPrime = (method: FactorMethod, value: number, key: PracticeKey): boolean =>
-  key === 'prime' || (method === 'division' && key === value);
+  key === 'prime' || (method === 'ladder' && key === value);
 
 export function pressKey(practice: Practice, key: PracticeKey): Practice {
   const cell = currentCell(practice);
   if (!cell) return practice;
   const { id, value } = cell;
-  const right = { ...practice, answer: { cell, key, verdict: 'right' as const } };
+  const previous = chooseCell(practice, id);
+  const right = { ...practice, previous, answer: { cell, key, verdict: 'right' as const } };
 
   if (saysPrime(practice.method, value, key) && isPrime(value)) {
     return { ...right, confirmed: [...practice.confirmed, id] };
@@ -73,12 +75,14 @@ export function pressKey(practice: Practice, key: PracticeKey): Practice {
   if (key !== 'prime' && key < value && value % key === 0) {
     const grown = { ...right, tree: splitLeaf(practice.tree, cell, key) };
     // The child goes on down this branch while it has an open cell.
-    const newest = openCells(grown).find((open) => open.id >= cellsOf(practice.tree).length);
+    const older = openCells(practice);
+    const newest = openCells(grown).find((open) => !older.includes(open));
     return { ...grown, chosen: newest?.id ?? id };
   }
   return {
     ...practice,
-    misses: { ...practice.misses, [id]: (practice.misses[id] ?? 0) + 1 },
+    wrongKeys: { ...practice.wrongKeys, [id]: (practice.wrongKeys[id] ?? 0) + 1 },
+    missed: [...practice.missed, value],
     answer: { cell, key, verdict: 'wrong' },
   };
 }
@@ -89,16 +93,10 @@ export const chooseCell = (practice: Practice, id: number): Practice => ({
   answer: undefined,
 });
 
-export function undoSplit(practice: Practice): Practice {
-  const last = parentsOf(practice.tree).at(-1);
-  if (!last) return practice;
-  const [left, right] = last.children;
-  return {
-    ...chooseCell(practice, last.id),
-    tree: unsplit(practice.tree, last),
-    confirmed: practice.confirmed.filter((id) => id < left.id),
-    misses: { ...practice.misses, [left.id]: 0, [right.id]: 0 },
-  };
+/** Takes back one split, or one "It's prime". */
+export function undoKey(practice: Practice): Practice {
+  const { previous, missed } = practice;
+  return previous ? { ...previous, missed } : practice;
 }
 
 /** The working as a ladder, which ends at 1 once its last prime has been named. */

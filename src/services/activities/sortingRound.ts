@@ -1,4 +1,4 @@
-import { COMPOSITES, kindOf, PRIMES } from '../numbers/primes';
+import { COMPOSITES, endsLikeAPrime, kindOf, PRIMES } from '../numbers/primes';
 import { type Random, sample, sampleSize } from '../numbers/random';
 import type { Verdict } from './verdict';
 
@@ -20,7 +20,7 @@ const TILE_COUNT = 12;
 const TARGET_COUNTS = [4, 5, 6];
 
 /** Every round holds some of these, so that "odd means prime" does not win. */
-const PRIME_LOOKALIKES = COMPOSITES.filter((n) => n % 2 !== 0 && n % 5 !== 0);
+const PRIME_LOOKALIKES = COMPOSITES.filter(endsLikeAPrime);
 const LOOKALIKE_COUNT = 2;
 
 export function dealRound(kind: SortKind, random: Random): RoundState {

@@ -2,7 +2,7 @@ import { isComposite, isPrime, primeFactors, smallestPrimeFactor } from './prime
 import { assertInRange } from './range';
 
 export interface FactorNode {
-  /** Cells are numbered as they are born: the root is 0, and split k makes 2k − 1 and 2k. */
+  /** Cells are numbered as they are born, from the root's 0, so an id can index a list of them. */
   id: number;
   value: number;
   children: [FactorNode, FactorNode] | null;
@@ -26,6 +26,18 @@ export const splitBy = (value: number, factor: number): Split => ({
 });
 
 export const splitCount = (n: number): number => primeFactors(n).length - 1;
+
+/** The ids of the two cells that a split makes. Splits are counted from 0. */
+export function bornIn(split: number): [left: number, right: number] {
+  'worklet';
+  return [2 * split + 1, 2 * split + 2];
+}
+
+/** The split that made a cell; −1 for the root. */
+export function splitThatMade(id: number): number {
+  'worklet';
+  return Math.ceil(id / 2) - 1;
+}
 
 export const loneCell = (value: number, id = 0): FactorNode => ({
   id,
@@ -55,6 +67,8 @@ export function cellsOf(tree: FactorNode): FactorNode[] {
   return [tree, ...below.sort((a, b) => a.id - b.id)];
 }
 
+export const cellWithId = (tree: FactorNode, id: number): FactorNode => cellsOf(tree)[id];
+
 /** The cells in view that have not split, from left to right. They multiply to the root. */
 export function leavesOf(tree: FactorNode): FactorNode[] {
   return hasSplit(tree) ? tree.children.flatMap(leavesOf) : [tree];
@@ -80,17 +94,12 @@ function replaceCell(tree: FactorNode, cell: FactorNode): FactorNode {
 
 /** Divides one leaf by any of its factors but 1 and itself. */
 export function splitLeaf(tree: FactorNode, leaf: FactorNode, factor: number): FactorNode {
-  const born = cellsOf(tree).length;
+  const [left, right] = bornIn(parentsOf(tree).length);
   const children: ParentNode['children'] = [
-    loneCell(factor, born),
-    loneCell(leaf.value / factor, born + 1),
+    loneCell(factor, left),
+    loneCell(leaf.value / factor, right),
   ];
   return replaceCell(tree, { ...leaf, children, expanded: true });
-}
-
-/** Only for the newest split, so that the ids stay in an unbroken run. */
-export function unsplit(tree: FactorNode, { id, value }: ParentNode): FactorNode {
-  return replaceCell(tree, loneCell(value, id));
 }
 
 export function nextToSplit(tree: FactorNode): FactorNode | undefined {

@@ -20,6 +20,11 @@ export const isPrime = (n: number): boolean => kindOf(n) === 'prime';
 
 export const isComposite = (n: number): boolean => kindOf(n) === 'composite';
 
+/** A child knows the one-digit primes by sight, but has to test a larger one. */
+export const isPrimeBySight = (n: number): boolean => n < 10 && isPrime(n);
+
+export const endsLikeAPrime = (n: number): boolean => n % 2 !== 0 && n % 5 !== 0;
+
 export const PRIMES: readonly number[] = CHART_NUMBERS.filter(isPrime);
 
 export const COMPOSITES: readonly number[] = CHART_NUMBERS.filter(isComposite);

@@ -8,7 +8,7 @@ import {
   primesToTry,
   smallestPrimeFactor,
 } from '../numbers/primes';
-import { writeList } from './phrases';
+import { inWords, writeList } from './phrases';
 
 export const writeSplit = ({ value, factor, rest }: Split): string =>
   `${value} = ${factor} × ${rest}`;
@@ -47,12 +47,9 @@ export const alreadyPrime = (n: number): string => `${n} is already prime, so it
 const noneGoInto = (tried: number[], n: number): string =>
   `${writeList(tried)} ${tried.length > 1 ? 'do' : 'does'} not go into ${n}`;
 
-/** A child knows the one-digit primes by sight, but has to test a larger one. */
-export const isPrimeBySight = (n: number): boolean => n < 10 && isPrime(n);
-
 /** What shows a number past 10 to be prime. */
 export function primeEvidence(n: number): string {
-  return `${noneGoInto(primesToTry(n), n)}. It has ${justTwoFactors(n)}.`;
+  return `${noneGoInto(primesToTry(n), n)}, so it is prime.`;
 }
 
 const addsDigits = (n: number): boolean => n > 10 && smallestPrimeFactor(n) === 3;
@@ -90,8 +87,18 @@ export function noteOn(split: Split, write = writeSplit): StepNote {
   return { sum: write(split), reason: splitReason(split.value) };
 }
 
+/** What the small number of n's first power means, if it has one. */
+export function explainPower(n: number): string | undefined {
+  const power = powersOf(n).find(({ exponent }) => exponent > 1);
+  return (
+    power && `${writePower(power)} means ${inWords(power.exponent)} ${power.prime}s multiplied`
+  );
+}
+
+export const writePowers = (n: number): string => writeProduct(powersOf(n).map(writePower));
+
 export function writeFactorization(n: number): string {
-  return isPrime(n) ? `${n} is prime` : `${n} = ${writeProduct(powersOf(n).map(writePower))}`;
+  return isPrime(n) ? `${n} is prime` : `${n} = ${writePowers(n)}`;
 }
 
 function speakPower({ prime, exponent }: Power): string {

@@ -5,19 +5,14 @@ import {
   type Practice,
   type PracticeKey,
 } from '../activities/practice';
-import { type FactorNode, factorTree, splitBy, splitsOf } from '../numbers/factorTree';
-import { isComposite, smallestPrimeFactor } from '../numbers/primes';
+import { type FactorNode, splitBy, splitsOf } from '../numbers/factorTree';
+import { isComposite, isPrimeBySight, primesToTry, smallestPrimeFactor } from '../numbers/primes';
+import { LARGEST } from '../numbers/range';
 import type { FactorMethod } from '../teaching/factorStory';
-import {
-  explainKind,
-  explainReason,
-  isPrimeBySight,
-  primeEvidence,
-  writeDivision,
-  writeSplit,
-} from './factorText';
+import { explainKind, explainReason, primeEvidence, writeDivision, writeSplit } from './factorText';
+import { writeList } from './phrases';
 
-export const PRIME_KEY = 'It’s prime';
+export const PRIME_KEY = 'It’s\u00a0prime';
 
 /** How a working began: "6 × 12" on a tree, "72 ÷ 3" on a ladder. */
 export function writeStart(tree: FactorNode, method: FactorMethod): string {
@@ -59,28 +54,49 @@ function explainMiss(n: number, key: PracticeKey, misses: number): string {
   return `${whyWrong(n, key)} ${key >= n ? 'Try again.' : `So ${key} does not go into ${n}.`}`;
 }
 
-function ending({ tree, method }: Practice): string {
-  const n = tree.value;
-  const asTheApp = splitsOf(tree).map((split) => isAppsSplit(split, method));
-  if (!asTheApp[0]) {
-    return `You started with ${writeStart(tree, method)}, and the app with ${writeStart(factorTree(n), method)}. Different start, same primes!`;
+/** The test that would have spared a miss on n. */
+function advice(n: number): string {
+  if (!isComposite(n)) return `test ${writeList(primesToTry(LARGEST))} to spot a prime`;
+  switch (smallestPrimeFactor(n)) {
+    case 2:
+      return 'try 2 on an even number';
+    case 3:
+      return n < 10 ? 'think of the 3 times table' : 'add the digits to test for 3';
+    case 5:
+      return 'try 5 when the last digit is 5';
+    default:
+      return 'try 7 when 2, 3 and 5 fail';
   }
-  if (asTheApp.includes(false))
-    return 'You started as the app did, then went your own way. You still got the same primes!';
-  return hasAnotherWay(n, method)
-    ? 'You went the same way as the app. Will another way give the same primes?'
-    : `You found the primes of ${n}, just as the app did!`;
+}
+
+/** Undefined when the child went the app's way. */
+function compareRoutes({ tree, method }: Practice): string | undefined {
+  const asTheApp = splitsOf(tree).map((split) => isAppsSplit(split, method));
+  if (!asTheApp[0]) return 'Different start, same primes!';
+  return asTheApp.includes(false) ? 'Different way, same primes!' : undefined;
+}
+
+function ending(practice: Practice): string {
+  const { tree, method, missed } = practice;
+  const comparison = compareRoutes(practice);
+  if (missed.length > 0) {
+    return `You kept going${comparison ? `! ${comparison}` : ', and got there!'}\nNext time, ${advice(missed[0])}.`;
+  }
+  const sameWay = hasAnotherWay(tree.value, method)
+    ? 'Will another way give the same primes?'
+    : `You found the primes of ${tree.value}.`;
+  return `Every step was right!\n${comparison ?? sameWay}`;
 }
 
 export function practiceLine(practice: Practice): string {
-  const { method, answer, misses } = practice;
+  const { method, answer, wrongKeys } = practice;
   const cell = currentCell(practice);
   if (!cell) return ending(practice);
   const question = `${method === 'tree' ? 'What' : 'Which prime'} goes into ${cell.value}?`;
   if (!answer) return `${question} Tap a number, or tap “${PRIME_KEY}”.`;
   const { key, verdict } = answer;
   const { id, value } = answer.cell;
-  if (verdict === 'wrong') return explainMiss(value, key, misses[id]);
+  if (verdict === 'wrong') return explainMiss(value, key, wrongKeys[id]);
   const write = method === 'tree' ? writeSplit : writeDivision;
   return `Yes! ${key === 'prime' ? `${value} is prime` : write(splitBy(value, key))}. ${question}`;
 }

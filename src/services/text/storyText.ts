@@ -1,26 +1,18 @@
 import { factorTree, splitsOf } from '../numbers/factorTree';
 import { divisionsOf, ladderOf } from '../numbers/ladder';
 import { FACTORABLE_RULE } from '../numbers/parse';
-import { isPrime, primeFactors } from '../numbers/primes';
+import { isPrime, isPrimeBySight, primeFactors } from '../numbers/primes';
 import { type FactorMethod, storyLength } from '../teaching/factorStory';
 import type { Playback } from '../teaching/playback';
-import {
-  explainKind,
-  explainSplit,
-  isPrimeBySight,
-  primeEvidence,
-  writeDivision,
-} from './factorText';
+import { explainKind, explainSplit, primeEvidence, writeDivision, writePowers } from './factorText';
 
 function ending(n: number, method: FactorMethod): string {
   const last = Math.max(...primeFactors(n));
-  const stop =
-    method === 'tree'
-      ? 'Only primes are left, and primes cannot split.'
-      : 'No prime goes into 1, so we stop.';
-  if (isPrimeBySight(last)) return stop;
-  return `${primeEvidence(last)} So ${last} is prime.`;
+  const stop = method === 'tree' ? 'Only primes are left.' : 'We stop at 1.';
+  return `${isPrimeBySight(last) ? stop : primeEvidence(last)} The prime factorization of ${n} is ${writePowers(n)}.`;
 }
+
+export const INVITATION = 'Now\u00a0you\u00a0try!';
 
 /** Steps that play pass too quickly to be read, so they share one line. */
 export function storyLine(n: number, method: FactorMethod, { step, playing }: Playback): string {

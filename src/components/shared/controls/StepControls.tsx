@@ -4,7 +4,7 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StepPlayer } from '@/hooks/useStepPlayer';
@@ -12,20 +12,17 @@ import { corner, palette } from '@/theme';
 
 import { IconButton } from './Buttons';
 
-interface StepControlsProps extends PropsWithChildren {
+interface StepControlsProps {
   player: StepPlayer;
   playLabel?: string;
+  /** For a screen whose main button is another one. */
+  quiet?: boolean;
 }
 
-/** `children` is a further button for the same row, which then takes Play's place as the main one. */
-export function StepControls({
-  player,
-  playLabel = 'Play',
-  children,
-}: StepControlsProps): ReactNode {
+export function StepControls({ player, playLabel = 'Play', quiet }: StepControlsProps): ReactNode {
   const { step, lastStep, playing, send } = player;
   const [atStart, atEnd, stepless] = [step === 0, step === lastStep, lastStep === 0];
-  const main = !children && !stepless;
+  const main = !quiet && !stepless;
   return (
     <View style={styles.row}>
       <IconButton
@@ -71,7 +68,6 @@ export function StepControls({
         onPress={() => send('skip')}
         style={styles.control}
       />
-      {children}
     </View>
   );
 }
@@ -79,6 +75,6 @@ export function StepControls({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   control: { flexGrow: 1 },
-  play: { borderRadius: corner.md, backgroundColor: palette.tint },
+  play: { flexBasis: 0, borderRadius: corner.md, backgroundColor: palette.tint },
   main: { backgroundColor: palette.accent },
 });

@@ -28,7 +28,7 @@ interface DivisionLadderProps extends Size {
 }
 
 const TALLEST_ROW = 68;
-const SHORTEST_ROW = 24;
+const SHORTEST_ROW = 22.5;
 
 export const leastLadderHeight = (rungs: number): number => (rungs + 1) * SHORTEST_ROW;
 

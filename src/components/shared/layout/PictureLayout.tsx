@@ -15,8 +15,8 @@ interface PictureLayoutProps extends PropsWithChildren {
   scrollRef?: Ref<ScrollView>;
 }
 
-/** Holds the tallest panel, which is Your turn's, and in an upright window a strip of its picture. */
-const LEAST_HEIGHT = { upright: 420, wide: 256 };
+/** Holds the tallest panel, and in an upright window a strip of its picture. */
+const LEAST_HEIGHT = { upright: 420, wide: 260 };
 
 /**
  * A picture with its panel: under it, or beside it in a wide window. `children` are the panel's

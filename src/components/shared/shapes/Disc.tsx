@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { LARGEST } from '@/services/numbers/range';
 import { corner, palette, textSize } from '@/theme';
 
 import { PictureText } from '../text/AppText';
@@ -16,13 +17,13 @@ const LOOKS = {
 };
 
 interface DiscProps {
-  value: number;
+  value: number | '?';
   radius: number;
   look: DiscLook;
 }
 
 export function DiscNumber({ value, radius, look }: DiscProps): ReactNode {
-  const fontSize = Math.max(textSize.sm, Math.round(radius * (value > 99 ? 0.8 : 0.92)));
+  const fontSize = Math.max(textSize.sm, Math.round(radius * (value === LARGEST ? 0.8 : 0.92)));
   return <PictureText style={{ fontSize, color: LOOKS[look].ink }}>{value}</PictureText>;
 }
 

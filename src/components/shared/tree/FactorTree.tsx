@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnimatedProps } from 'react-native-reanimated';
 
+import { useDivisionMs } from '@/hooks/usePacing';
 import { cellsOf, type FactorNode, parentsOf, splitsOf } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
 import { noteOn } from '@/services/text/factorText';
-import { DIVISION_SHARE, palette } from '@/theme';
+import { palette } from '@/theme';
 
 import { AnimatedPath } from '../shapes/AnimatedPath';
 import type { DiscLook } from '../shapes/Disc';
@@ -26,18 +27,17 @@ export function lookByKind({ value, expanded }: FactorNode): DiscLook {
 interface FactorTreeProps extends Size {
   tree: FactorNode;
   layout: TreeLayout;
-  stepMs: number;
   lookOf?: (cell: FactorNode) => DiscLook;
   control?: CellControl;
 }
 
 /** Draws a tree's expanded splits. When it gains one, that cell divides. */
 export function FactorTree(props: FactorTreeProps): ReactNode {
-  const { tree, layout, width, height, stepMs, lookOf, control } = props;
+  const { tree, layout, width, height, lookOf, control } = props;
   const { radius, keyframes, notes } = layout;
   const splits = splitsOf(tree);
   const parents = parentsOf(tree).map(({ id }) => id);
-  const frame = useTreeFrame({ radius, keyframes, parents }, stepMs * DIVISION_SHARE);
+  const frame = useTreeFrame({ radius, keyframes, parents }, useDivisionMs());
   const branches = useAnimatedProps(() => ({ d: frame.get().branches }));
 
   return (

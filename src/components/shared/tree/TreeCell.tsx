@@ -6,6 +6,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
+import { splitThatMade } from '@/services/numbers/factorTree';
 import { corner, palette, TARGET } from '@/theme';
 
 import { imageProps } from '../accessibility';
@@ -74,7 +75,7 @@ type TravelProps = PropsWithChildren<Pick<TreeCellProps, 'id' | 'frame'> & { box
 function Travel({ id, box, frame, children }: TravelProps): ReactNode {
   const travel = useAnimatedStyle(() => {
     const { cells, division } = frame.get();
-    const age = division && id > 2 * division.split ? division.progress : 1;
+    const age = division?.split === splitThatMade(id) ? division.progress : 1;
     const { x, y } = cells[id] ?? cells[0];
     return {
       opacity: id < cells.length && age >= SNAP ? 1 : 0,

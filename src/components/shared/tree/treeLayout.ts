@@ -1,4 +1,10 @@
-import { type FactorNode, factorTree, parentsOf, splitCount } from '@/services/numbers/factorTree';
+import {
+  type FactorNode,
+  factorTree,
+  parentsOf,
+  splitCount,
+  splitThatMade,
+} from '@/services/numbers/factorTree';
 import { countFrom } from '@/services/numbers/range';
 
 import type { Point, Size } from '../shapes/geometry';
@@ -38,10 +44,10 @@ interface Spot {
 }
 
 /** Sets each parent midway above its two branches, which stand as close as they can on every level. */
-function arrange({ id, children }: FactorNode, lastId: number): Spot[] {
+function arrange({ id, children }: FactorNode, splits: number): Spot[] {
   const top = { id, column: 0, level: 0 };
-  if (!children || children[0].id > lastId) return [top];
-  const [left, right] = children.map((child) => arrange(child, lastId));
+  if (!children || splitThatMade(children[0].id) >= splits) return [top];
+  const [left, right] = children.map((child) => arrange(child, splits));
   const overlaps = left.flatMap((a) =>
     right.filter((b) => b.level === a.level).map((b) => a.column - b.column)
   );
@@ -53,7 +59,7 @@ function arrange({ id, children }: FactorNode, lastId: number): Spot[] {
 
 /** Each cell's centre, by id, for the tree's first `splits` splits, planned ones included. */
 export function layOutTree(tree: FactorNode, splits: number, room: Size, radius: number): Point[] {
-  const spots = arrange(tree, 2 * splits).sort((a, b) => a.id - b.id);
+  const spots = arrange(tree, splits).sort((a, b) => a.id - b.id);
   const columns = spots.map(({ column }) => column);
   const [first, last] = [Math.min(...columns), Math.max(...columns)];
   const levels = Math.max(...spots.map(({ level }) => level));

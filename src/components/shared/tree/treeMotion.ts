@@ -1,3 +1,5 @@
+import { bornIn, splitThatMade } from '@/services/numbers/factorTree';
+
 import { between, easeOut, type Point, tenths } from '../shapes/geometry';
 import { type Pose, poseAt } from './divisionShapes';
 
@@ -31,7 +33,7 @@ function branchesPath(cells: Point[], parents: number[]): string {
   'worklet';
   let path = 'M0 0';
   for (let id = 1; id < cells.length; id++) {
-    const parent = cells[parents[Math.ceil(id / 2) - 1]];
+    const parent = cells[parents[splitThatMade(id)]];
     path += `M${tenths(parent.x)} ${tenths(parent.y)}L${tenths(cells[id].x)} ${tenths(cells[id].y)}`;
   }
   return path;
@@ -45,16 +47,11 @@ export function treeAt({ radius, keyframes, parents }: TreeMotion, clock: number
   const after = keyframes[Math.min(split + 1, keyframes.length - 1)];
   // Older cells glide to make room for the two that are being born.
   const cells = before
-    .slice(0, 2 * split + 1)
+    .filter((_, id) => splitThatMade(id) < split)
     .map((from, id) => between(from, after[id], easeOut(progress)));
   if (progress === 0) return { cells, division: null, branches: branchesPath(cells, parents) };
-  const pose = poseAt(
-    cells[parents[split]],
-    after[2 * split + 1],
-    after[2 * split + 2],
-    radius,
-    progress
-  );
+  const [left, right] = bornIn(split);
+  const pose = poseAt(cells[parents[split]], after[left], after[right], radius, progress);
   cells.push({ x: pose.x - pose.reach, y: pose.y }, { x: pose.x + pose.reach, y: pose.y });
   const division = { x: pose.x, y: pose.y, reach: pose.reach, split, progress };
   return { cells, division, branches: branchesPath(cells, parents) };

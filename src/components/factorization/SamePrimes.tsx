@@ -1,9 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExponentLine } from '@/components/factorization/ExponentLine';
-import { PowerBraces } from '@/components/factorization/PowerBraces';
-import { ProductRow, type Term } from '@/components/factorization/ProductRow';
 import { Appear } from '@/components/shared/shapes/Appear';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/useViewport';
@@ -14,13 +11,16 @@ import { writeStart } from '@/services/text/practiceText';
 import { palette, space, timings } from '@/theme';
 
 import { AppsWorking } from './AppsWorking';
+import { ExponentLine } from './ExponentLine';
+import { PowerBraces } from './PowerBraces';
+import { ProductRow } from './ProductRow';
 
 /** The child's primes slide into order, above the app's, and both gather into the exponent form. */
 export function SamePrimes({ practice: { tree, method } }: { practice: Practice }): ReactNode {
   const { wide, roomy } = useViewport();
   const n = tree.value;
-  const found = leavesOf(tree).map(({ value }, from): Term => ({ value, look: 'prime', from }));
-  const sorted = [...found].sort((a, b) => a.value - b.value || Number(a.from) - Number(b.from));
+  const found = leavesOf(tree).map(({ value }, from) => ({ value, look: 'prime' as const, from }));
+  const sorted = [...found].sort((a, b) => a.value - b.value || a.from - b.from);
   const inOrder = sorted.every(({ from }, place) => from === place);
   const sortedAt = timings.beforeGather + (inOrder ? 0 : timings.gather);
   return (
@@ -43,7 +43,7 @@ export function SamePrimes({ practice: { tree, method } }: { practice: Practice 
         <PowerBraces n={n} shown delay={sortedAt + timings.appear} />
       </View>
       <Appear animate delay={sortedAt + 2 * timings.appear}>
-        <ExponentLine n={n} found={found.length} />
+        <ExponentLine n={n} found={found.length} named explained />
       </Appear>
     </>
   );

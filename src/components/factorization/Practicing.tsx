@@ -1,15 +1,12 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { MethodTabs } from '@/components/factorization/MethodTabs';
-import { ProductRow } from '@/components/factorization/ProductRow';
 import { Button } from '@/components/shared/controls/Buttons';
-import { leastLadderHeight } from '@/components/shared/ladder/DivisionLadder';
 import { Card, PictureCard } from '@/components/shared/layout/Card';
 import { PictureLayout } from '@/components/shared/layout/PictureLayout';
 import { Slot } from '@/components/shared/layout/Slot';
+import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
-import { leastTreeHeight } from '@/components/shared/tree/treeLayout';
 import type { PracticeActions } from '@/hooks/usePractice';
 import { useViewport } from '@/hooks/useViewport';
 import {
@@ -18,26 +15,33 @@ import {
   NUMBER_KEYS,
   type Practice,
 } from '@/services/activities/practice';
-import { hasSplit, leavesOf, splitCount } from '@/services/numbers/factorTree';
+import { leavesOf } from '@/services/numbers/factorTree';
 import { speakFactorization } from '@/services/text/factorText';
 import { practiceLine } from '@/services/text/practiceText';
+import { palette, space, TARGET } from '@/theme';
 
 import { Keypad } from './Keypad';
-import { lookInPractice, PracticeLadder, PracticeTree } from './PracticePicture';
+import { MethodTabs } from './MethodTabs';
+import {
+  leastWorkingHeight,
+  lookInPractice,
+  PracticeLadder,
+  PracticeTree,
+} from './PracticePicture';
+import { ProductRow } from './ProductRow';
 import { SamePrimes } from './SamePrimes';
 
-interface YourTurnProps {
+interface PracticingProps {
   practice: Practice;
+  done: number;
   actions: PracticeActions;
-  stepMs: number;
-  onNextNumber: () => void;
 }
 
 /** The keys and the ending take turns in one box of this height, so that the tree keeps its size. */
-const DESK_HEIGHT = { small: 172, roomy: 216 };
+const DESK_HEIGHT = { small: 206, roomy: 250 };
 
-/** The child factorizes, by any route. */
-export function YourTurn({ practice, actions, stepMs, onNextNumber }: YourTurnProps): ReactNode {
+/** "Your turn": the child factorizes, by any route. */
+export function Practicing({ practice, done, actions }: PracticingProps): ReactNode {
   const { roomy, wide, zoom, gap } = useViewport();
   const { method, tree } = practice;
   const n = tree.value;
@@ -46,33 +50,40 @@ export function YourTurn({ practice, actions, stepMs, onNextNumber }: YourTurnPr
     value: cell.value,
     look: lookInPractice(practice, cell),
   }));
+  const Picture = method === 'tree' ? PracticeTree : PracticeLadder;
+  // Large text can leave only a strip of the picture in view.
+  const strip = useRef<ScrollView>(null);
+  const bringIntoView = (y: number): void =>
+    strip.current?.scrollTo({ y: Math.max(0, y + space.xs - TARGET), animated: false });
 
   return (
     <PictureLayout
+      scrollRef={strip}
       tabs={<MethodTabs value={method} onChange={actions.chooseMethod} />}
       picture={
         <PictureCard>
-          <Slot
-            minHeight={
-              method === 'tree'
-                ? leastTreeHeight(splitCount(n))
-                : leastLadderHeight(splitCount(n) + 1)
-            }
-          >
-            {(size) =>
-              method === 'tree' ? (
-                <PracticeTree
-                  key={n}
-                  practice={practice}
-                  stepMs={stepMs}
-                  onChoose={actions.choose}
-                  {...size}
-                />
-              ) : (
-                <PracticeLadder practice={practice} {...size} />
-              )
-            }
+          <Slot minHeight={leastWorkingHeight(n, method)}>
+            {(size) => (
+              <Picture
+                key={n}
+                practice={practice}
+                onChoose={actions.choose}
+                onHeightInHand={bringIntoView}
+                {...size}
+              />
+            )}
           </Slot>
+          {done > 0 && (
+            <AppText
+              testID="done-count"
+              size="sm"
+              color={palette.muted}
+              style={styles.done}
+              {...FIXED_SIZE}
+            >
+              {done} done
+            </AppText>
+          )}
         </PictureCard>
       }
     >
@@ -111,14 +122,14 @@ export function YourTurn({ practice, actions, stepMs, onNextNumber }: YourTurnPr
               nextToDo
               label="Next number"
               compact
-              onPress={onNextNumber}
+              onPress={actions.nextNumber}
               style={styles.button}
             />
           </View>
         ) : (
           <Keypad
             numbers={NUMBER_KEYS[method]}
-            canUndo={hasSplit(tree)}
+            canUndo={practice.previous !== undefined}
             onKey={actions.press}
             onUndo={actions.undo}
           />
@@ -131,6 +142,7 @@ export function YourTurn({ practice, actions, stepMs, onNextNumber }: YourTurnPr
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { alignItems: 'center', justifyContent: 'center', padding: 2 },
+  done: { position: 'absolute', top: 2, right: space.sm + 2 },
   row: { flexDirection: 'row' },
   button: { flexGrow: 1, flexShrink: 1 },
 });
