@@ -78,7 +78,7 @@ test.each([
   [[72, 'tree'], 'What goes into 72? Tap a number, or tap “It’s prime”.'],
   [[72, 'tree', 6], 'Yes! 72 = 6 × 12. What goes into 6?'],
   [[84, 'ladder', 7], 'Yes! 84 ÷ 7 = 12. Which prime goes into 12?'],
-  [[21, 'tree', 2], '21 ÷ 2 is 10 with 1 left over. So 2 does not go into 21.'],
+  [[21, 'tree', 2], '21 ÷ 2 is 10 with 1 left over. So 2 does not go into 21. Try again.'],
   [[51, 'tree', 'prime'], '51 is not prime. Add the digits of 51. Does 3 go into the total?'],
   [[9, 'tree', 'prime'], '9 is not prime. Is 9 in the 3 times table?'],
   [[58, 'tree', 'prime'], '58 is not prime. Is 58 even or odd?'],
@@ -86,7 +86,7 @@ test.each([
   [[91, 'tree', 'prime'], '91 is not prime. Try the primes in order: 2, 3, 5 and 7.'],
   [[6, 'tree', 6], '6 × 1 gets nowhere: you would still have 6. Try again.'],
   [[6, 'tree', 7], '7 is more than 6, so it does not go into 6. Try again.'],
-  [[72, 'tree', 5, 6, 5], '6 ÷ 5 is 1 with 1 left over. So 5 does not go into 6.'],
+  [[72, 'tree', 5, 6, 5], '6 ÷ 5 is 1 with 1 left over. So 5 does not go into 6. Try again.'],
   [[12, 'tree', 3, 2], 'Every step was right! Different start, same primes!'],
   [[6, 'ladder', 3, 2], 'Every step was right! Different start, same primes!'],
   [[24, 'tree', 2, 4, 2], 'Every step was right! Different way, same primes!'],
@@ -119,7 +119,7 @@ test.each([
   [[49, 'tree', 9, 7], 'try 7 when 2, 3 and 5 fail'],
   [[58, 'tree', 2, 3, 'prime'], 'test 2, 3, 5 and 7 to spot a prime'],
 ])('after %j the ending praises effort, and says: %s', (working, advice) => {
-  expect(line(...working)).toMatch(new RegExp(`^You kept going! .* Next time, ${advice}\\.$`));
+  expect(line(...working)).toMatch(new RegExp(`^You kept going.* Next time, ${advice}\\.$`));
   expect(faultsIn(line(...working))).toEqual([]);
 });
 

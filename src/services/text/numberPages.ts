@@ -82,7 +82,7 @@ function tryingPages(n: number): Page[] {
     ];
   }
   const tall = onItsSide(long);
-  const turned = { dots: long, showing: 'turned', next: 'Next' } as const;
+
   return [
     ...failingPages(n, lastTry, 'More rows'),
     {
@@ -90,8 +90,17 @@ function tryingPages(n: number): Page[] {
       text: 'Even more rows make a tall block, like this one. Turn it on its side!',
       next: 'Turn it',
     },
-    { ...turned, text: `Now it has ${long.rows} rows. We tried ${long.rows} rows already!` },
-    { ...turned, text: 'Every tall block is one we tried, standing up. So we can stop.' },
+    {
+      dots: long,
+      showing: 'turned',
+      text: `Now it has ${long.rows} rows. We tried ${long.rows} rows already!`,
+      next: 'Next',
+    },
+    {
+      dots: tall,
+      text: 'Every tall block is one we tried, standing up. So we can stop.',
+      next: 'Next',
+    },
   ];
 }
 

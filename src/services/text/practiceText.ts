@@ -51,7 +51,7 @@ function whyWrong(n: number, key: PracticeKey): string {
 function explainMiss(n: number, key: PracticeKey, misses: number): string {
   if (misses > 1) return `${whyWrong(n, key)} Hint:\u00a0${hint(n)}`;
   if (key === 'prime') return `${whyWrong(n, key)} ${nudge(n)}`;
-  return `${whyWrong(n, key)} ${key >= n ? 'Try again.' : `So ${key} does not go into ${n}.`}`;
+  return `${whyWrong(n, key)} ${key >= n ? '' : `So ${key} does not go into ${n}. `}Try\u00a0again.`;
 }
 
 /** The test that would have spared a miss on n. */

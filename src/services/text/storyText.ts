@@ -20,7 +20,7 @@ export function storyLine(n: number, method: FactorMethod, { step, playing }: Pl
   if (step === storyLength(n, method)) return ending(n, method);
   if (playing || step === 0) {
     return method === 'tree'
-      ? `We split ${n} until only primes are left.`
+      ? `We split ${n} into factors, until only primes are left.`
       : `We divide ${n} by primes until we get to 1.`;
   }
   return method === 'tree'

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StepPlayer } from '@/hooks/useStepPlayer';
-import { corner, palette } from '@/theme';
+import { corner, palette, TARGET } from '@/theme';
 
 import { IconButton } from './Buttons';
 
@@ -22,7 +22,7 @@ interface StepControlsProps {
 export function StepControls({ player, playLabel = 'Play', quiet }: StepControlsProps): ReactNode {
   const { step, lastStep, playing, send } = player;
   const [atStart, atEnd, stepless] = [step === 0, step === lastStep, lastStep === 0];
-  const main = !quiet && !stepless;
+  const main = !quiet && !atEnd;
   return (
     <View style={styles.row}>
       <IconButton
@@ -75,6 +75,7 @@ export function StepControls({ player, playLabel = 'Play', quiet }: StepControls
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   control: { flexGrow: 1 },
-  play: { flexBasis: 0, borderRadius: corner.md, backgroundColor: palette.tint },
+  // Its label changes, and its width must not.
+  play: { flexBasis: TARGET, borderRadius: corner.md, backgroundColor: palette.tint },
   main: { backgroundColor: palette.accent },
 });

@@ -48,7 +48,7 @@ const SIZES: [least: Size, sum: TextSize, reason: TextSize][] = [
   [{ width: 200, height: 62 }, 'lg', 'md'],
   [{ width: 150, height: 76 }, 'lg', 'md'],
   [{ width: 150, height: 56 }, 'md', 'sm'],
-  [{ width: 120, height: 62 }, 'md', 'sm'],
+  [{ width: 100, height: 62 }, 'md', 'sm'],
 ];
 
 function noteSizes(width: number, height: number): TextSize[] {
@@ -59,8 +59,12 @@ function noteSizes(width: number, height: number): TextSize[] {
 /** A note without a sum has this much more for its reason. */
 const SUM_HEIGHT = 24;
 
+/** A generous average, at the smallest size. */
+const LETTER_WIDTH = 6.5;
+
 /** In a shorter row the reason stands alone, since the picture shows the sum. */
-const TWO_LINES = 34;
+const heightWithSum = (reason: string, width: number): number =>
+  reason.length * LETTER_WIDTH > width ? 48 : 34;
 
 /** A long note may borrow from its neighbours' rows. */
 const BOX_GROWTH = 1.5;
@@ -80,7 +84,7 @@ function Note(props: StepNote & NotePlace & { middle: number; fresh: boolean }):
         { width, height: BOX_GROWTH * height, top: middle - (BOX_GROWTH * height) / 2 },
       ]}
     >
-      {sum && (height >= TWO_LINES || !reason) && (
+      {sum && (!reason || height >= heightWithSum(reason, width)) && (
         <AppText testID="split-sum" bold size={sumSize} centered={underneath} {...FIXED_SIZE}>
           {keepSumsWhole(sum)}
         </AppText>
