@@ -117,6 +117,7 @@ describe('Grown-ups', () => {
   test('an edit keeps the pair’s id and the date it was made', async () => {
     await enterWith([]);
     await add(20, 30);
+    expect(text('pair-saved')).toBe('Saved 20 and 30.');
     const [before] = stored().pairs;
     await wait(5000);
     await press('edit-20-30');
@@ -127,6 +128,6 @@ describe('Grown-ups', () => {
     ]);
     expect(stored().pairs[0].updatedAt > before.updatedAt).toBe(true);
     await press('delete-20-40');
-    expect(stored().pairs).toEqual([]);
+    expect([stored().pairs, text('pair-saved')]).toEqual([[], ' ']);
   });
 });

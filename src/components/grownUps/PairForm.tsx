@@ -1,16 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/shared/accessibility';
 import { Button } from '@/components/shared/controls/Buttons';
+import { AppText } from '@/components/shared/text/AppText';
 import { checkPairDraft, type PairDraft, type PairProblems } from '@/services/records/pairForm';
 import type { PairFields, SavedPair } from '@/services/records/pairs';
-import { space } from '@/theme';
+import { palette, space } from '@/theme';
 
 import { Field, FormProblem } from './Field';
 
 interface PairFormProps {
   pairs: SavedPair[];
   edited?: SavedPair;
+  /** Says that a pair was saved, since its row may be out of view. */
+  news?: string;
   onSave: (fields: PairFields) => void;
   onCancel: () => void;
   onFocus: () => void;
@@ -18,11 +22,20 @@ interface PairFormProps {
 
 const BLANK: PairDraft = { a: '', b: '', label: '' };
 
-export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormProps): ReactNode {
+export function PairForm({
+  pairs,
+  edited,
+  news,
+  onSave,
+  onCancel,
+  onFocus,
+}: PairFormProps): ReactNode {
   const [draft, setDraft] = useState(
     edited ? { a: `${edited.a}`, b: `${edited.b}`, label: edited.label ?? '' } : BLANK
   );
   const [problems, setProblems] = useState<PairProblems>({});
+
+  const live = useAnnouncement(news);
 
   function submit(): void {
     const check = checkPairDraft(draft, pairs, edited?.id);
@@ -67,6 +80,18 @@ export function PairForm({ pairs, edited, onSave, onCancel, onFocus }: PairFormP
         }
       />
       <FormProblem testID="pair-problem" words={problems.pair} />
+      {news && !problems.pair && (
+        <AppText
+          testID="pair-saved"
+          role="status"
+          {...live}
+          size="sm"
+          bold
+          color={palette.accentDark}
+        >
+          {news}
+        </AppText>
+      )}
       {edited && (
         <Button
           testID="pair-cancel"

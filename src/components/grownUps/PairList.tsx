@@ -33,12 +33,15 @@ export function PairList({
   const [editedId, setEditedId] = useState<string | null>(null);
   const [rowsAtDeletion, setRowsAtDeletion] = useState<SavedPair[]>([]);
   const [refusals, setRefusals] = useState<Record<string, string | undefined>>({});
+  const [news, setNews] = useState<string>();
   const rows = withDeleted(pairs, rowsAtDeletion);
   // Deleting the pair in the form leaves the form open, or the rows under it would slide.
   const edited = rows.find(({ id }) => id === editedId);
 
   const remove = useLatestCallback((id: string) => {
     setRowsAtDeletion(rows);
+    // The line keeps its room, or the next bin would slide under the finger.
+    setNews(news && '\u00a0');
     onDelete(id);
   });
   const undo = useLatestCallback((pair: SavedPair) => {
@@ -55,11 +58,13 @@ export function PairList({
           key={edited?.id}
           pairs={pairs}
           edited={edited}
+          news={news}
           // The top of the page is where the keyboard cannot cover the form.
           onFocus={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
           onCancel={() => setEditedId(null)}
           onSave={(fields) => {
             onSave(fields, edited);
+            setNews(PAIR_TEXT.saved(fields.a, fields.b));
             setEditedId(null);
           }}
         />

@@ -14,6 +14,7 @@ export const PAIR_TEXT = {
   none: 'No saved pairs yet. Pairs that you add show up in the lessons.',
   badNumber: `Type ${FACTORABLE_RULE}.`,
   duplicate: 'This pair is already saved.',
+  saved: (a: number, b: number): string => `Saved ${a} and ${b}.`,
   longLabel: (limit: number): string => `Use up to ${limit} characters.`,
   full: (limit: number): string => `You can save up to ${limit} pairs. Delete one first.`,
 };
