@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { FillTone } from '@/components/shared/grid/gridShapes';
 import { centeredAt, circlePath } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { membranePath } from '@/components/shared/tree/divisionShapes';
+import { isPrime } from '@/services/numbers/primes';
 import type { Activity } from '@/services/records/attempts';
 import { corner, palette } from '@/theme';
 
@@ -18,7 +18,7 @@ type Ball = [x: number, y: number, radius: number, n: number, tone?: FillTone];
 
 /** One shape behind its numbered balls, in a box of 120 by 80. */
 interface Art {
-  shape: string;
+  shape?: string;
   fill?: string;
   stroke?: string;
   balls: Ball[];
@@ -38,12 +38,13 @@ const sorting = (tone: 'prime' | 'composite', [first, second, next]: number[]): 
 
 const ART: Record<ArtName, Art> = {
   chart: {
-    shape: membranePath({ x: 60, y: 40, reach: 30 }, 29),
-    fill: palette.composite,
-    balls: [
-      [29, 40, 20, 3, 'prime'],
-      [91, 40, 20, 7, 'prime'],
-    ],
+    balls: [1, 2, 3, 4, 11, 12, 13, 14, 21, 22, 23, 24].map((n): Ball => [
+      (n % 10) * 28 - 10,
+      Math.floor(n / 10) * 27 + 13,
+      12.5,
+      n,
+      isPrime(n) ? 'prime' : undefined,
+    ]),
   },
   pickPrimes: sorting('prime', [7, 13, 5]),
   pickComposites: sorting('composite', [12, 45, 9]),
@@ -86,16 +87,18 @@ export function TileArt({ name, height }: { name: ArtName; height: number }): Re
   const size = { width: Math.ceil(WIDTH * scale), height };
   return (
     <View aria-hidden style={size}>
-      <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Path
-          d={shape}
-          fill={fill ?? 'none'}
-          stroke={stroke}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+      {shape && (
+        <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          <Path
+            d={shape}
+            fill={fill ?? 'none'}
+            stroke={stroke}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
       {balls.map(([x, y, radius, n, tone], index) => (
         <PictureText
           key={index}
@@ -105,7 +108,7 @@ export function TileArt({ name, height }: { name: ArtName; height: number }): Re
             {
               fontSize: radius * scale,
               lineHeight: 2 * radius * scale,
-              backgroundColor: palette[tone ?? 'tint'],
+              backgroundColor: palette[tone ?? (n === 1 ? 'neitherTint' : 'tint')],
             },
             tone && styles.filled,
           ]}
