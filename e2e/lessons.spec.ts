@@ -102,7 +102,55 @@ test('unmatched primes never stand in one column, and a prime says so', async ({
   expect(five.x - three.x).toBeGreaterThan(20);
 });
 
+test('on a tablet, chips are large and keep one size as a list grows', async ({ child, page }) => {
+  await page.setViewportSize(SIZES.tabletWide);
+  const sides = () =>
+    page
+      .getByTestId(/^chip-/)
+      .evaluateAll((chips) => [
+        ...new Set(chips.flatMap((el) => [el.offsetWidth, el.offsetHeight])),
+      ]);
+  await child.tap('home-lcmLesson');
+  const [side] = await sides();
+  await child.tap('skip');
+  expect(await sides()).toEqual([side]);
+  await child.tap('back', 'home-gcfLesson');
+  expect(Math.min(side, ...(await sides()))).toBeGreaterThanOrEqual(80);
+});
+
+test('the question gives way to a tall picture, and the tabs stay in view', async ({
+  child,
+  page,
+}) => {
+  await page.setViewportSize(SIZES.compact);
+  await child.tap('home-gcfLesson');
+  await expect(child.el('question')).toContainText('12 cm and 18 cm');
+  await child.choose(64, 96);
+  await child.tap('tab-primes', 'skip');
+  await expect(child.el('question')).toHaveCount(0);
+  await page.setViewportSize(SIZES.small);
+  await child.tap('replay', 'skip');
+  for (const id of [child.el('prime-pair').last(), 'tab-primes', 'check'])
+    await expect(child.el(id)).toBeInViewport({ ratio: 0.99 });
+});
+
 test.describe('the guided exercise', () => {
+  test('starts with its cell in the centre, which the first split carries aside', async ({
+    child,
+  }) => {
+    await child.tap('home-guided', 'start');
+    const offCenter = async () => {
+      const [cell, card] = [
+        await child.center(child.el('node-composite').first()),
+        await child.center('picture'),
+      ];
+      return Math.hypot(cell.x - card.x, cell.y - card.y);
+    };
+    expect(await offCenter()).toBeLessThan(1);
+    await child.el('node-composite').press('Enter');
+    await expect.poll(offCenter).toBeGreaterThan(60);
+  });
+
   test('offers only composites, and saves nothing before it starts', async ({ child }) => {
     await child.launch({ pairs: [pair(20, 30), pair(7, 21)] });
     await child.tap('home-guided', 'pair-20-30');
@@ -136,7 +184,7 @@ test.describe('the guided exercise', () => {
     const home = await child.center(child.leaf('a', 3));
     await child.drag(child.leaf('a', 3), 'region-left');
     await expect(child.el('message')).toHaveText(
-      '18 has a 3 to pair it with, so it goes in “Shared”.'
+      '18 has a 3 to pair it with. So it goes in “Shared”.'
     );
     await expect.poll(() => child.center(child.el('face-leaf-a').last())).toEqual(home);
     await child.drag(child.leaf('a', 2), 'back');

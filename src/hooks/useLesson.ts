@@ -10,7 +10,8 @@ import {
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
 import { autoPace, type PlaybackCommand } from '@/services/teaching/playback';
-import { type Answers, HURRYING_LINE } from '@/services/text/lessonText';
+import type { Answers } from '@/services/text/answerText';
+import { HURRYING_LINE } from '@/services/text/lessonText';
 
 import { useAttempt } from './useAttempt';
 import { useStepMs } from './usePacing';

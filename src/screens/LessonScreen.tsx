@@ -1,24 +1,21 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { MethodPicture } from '@/components/lesson/MethodPicture';
+import { LessonCard } from '@/components/lesson/LessonCard';
 import { type Segment, Segments } from '@/components/shared/controls/Segments';
 import { StepControls } from '@/components/shared/controls/StepControls';
-import { PictureCard } from '@/components/shared/layout/Card';
 import { PictureLayout } from '@/components/shared/layout/PictureLayout';
 import { Screen } from '@/components/shared/layout/Screen';
 import { PairChooser } from '@/components/shared/pickers/PairChooser';
 import { AnswerLines } from '@/components/shared/text/AnswerLines';
-import { AppText } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
 import { useLesson } from '@/hooks/useLesson';
 import type { ScreenProps } from '@/navigation/routes';
 import { CHART_NUMBERS } from '@/services/numbers/range';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
-import { MEANINGS } from '@/services/text/lessonText';
+import { writeCheck } from '@/services/text/answerText';
 import { ACTIVITY_TITLES } from '@/services/text/titles';
-import { useStore } from '@/store';
-import { palette } from '@/theme';
+import { useStore } from '@/store/index';
 
 const ACTIVITIES = { LcmLesson: 'lcmLesson', GcfLesson: 'gcfLesson' } as const;
 
@@ -37,6 +34,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
   const { pair, method, line, answers, player, choosePair, chooseMethod, setPicking } =
     useLesson(activity);
   const { steps } = METHODS[method];
+  const answered = player.step === player.lastStep;
 
   // On a small phone the tallest pictures do not fit, and their ending is at the bottom.
   const page = useRef<ScrollView>(null);
@@ -68,16 +66,21 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
           />
         }
         picture={
-          <PictureCard>
-            <AppText centered color={palette.muted} style={styles.meaning}>
-              {MEANINGS[goal]}
-            </AppText>
-            <MethodPicture key={pair.join()} method={method} pair={pair} step={player.step} />
-          </PictureCard>
+          <LessonCard
+            goal={goal}
+            method={method}
+            pair={pair}
+            step={player.step}
+            answered={answered}
+          />
         }
       >
         <Message text={line} />
-        <AnswerLines answers={answers} shown={player.step === player.lastStep} />
+        <AnswerLines
+          answers={answers}
+          checks={{ [goal]: writeCheck(goal, pair) }}
+          shown={answered}
+        />
         {steps !== 'none' && (
           <StepControls player={player} playLabel={steps === 'asked' ? 'Auto' : 'Play'} />
         )}
@@ -85,5 +88,3 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ meaning: { paddingVertical: 2 } });

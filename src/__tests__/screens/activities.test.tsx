@@ -106,7 +106,8 @@ describe('a lesson', () => {
       { numbers: [12, 18], stars: 3, mistakes: 0, completed: true },
     ]);
     await press('home-progress');
-    expect(text('attempt-row')).toMatch(/12 and 18, \d+ s$/);
+    expect(text('attempt-row')).toMatch(/12 and 18, \d+ sWatched$/);
+    expect(labels(/^best-/)).toEqual(['3 stars']);
   });
 
   test('saves each pair once in a visit, with its own time', async () => {
@@ -157,6 +158,16 @@ describe('a lesson', () => {
     expect(text('message')).toMatch(/until the rows meet/);
   });
 
+  test('gives its check and answers its question only with the answer', async () => {
+    await press('home-lcmLesson');
+    expect([text('check'), text('reply')]).toEqual([undefined, ' ']);
+    await press('skip');
+    expect([text('check'), text('reply')]).toEqual([
+      '12 × 3 = 36 and 18 × 2 = 36',
+      'After 36 seconds!',
+    ]);
+  });
+
   test('disables the controls that can do nothing', async () => {
     await press('home-gcfLesson', 'tab-ladder');
     await choose(8, 15);
@@ -179,7 +190,7 @@ test('Guided explains each move, sounds its verdict and saves one attempt', asyn
     '',
   ]);
   await press('leaf-a', 'region-left');
-  expect(text('message')).toBe('18 has a 3 to pair it with, so it goes in “Shared”.');
+  expect(text('message')).toBe('18 has a 3 to pair it with. So it goes in “Shared”.');
   await press(
     'leaf-a',
     'region-shared',
@@ -192,7 +203,9 @@ test('Guided explains each move, sounds its verdict and saves one attempt', asyn
   );
   expect(phone.heard).toEqual(['buzz', 'chime', 'chime', 'chime', 'chime']);
   expect(text('instruction')).toBe('Every prime is in place. Tap Next.');
-  await press('next', 'finish', 'home-guided', 'start', 'back');
+  await press('next');
+  expect(texts('check')).toEqual(['6 × 2 = 12 and 6 × 3 = 18', '12 × 3 = 36 and 18 × 2 = 36']);
+  await press('finish', 'home-guided', 'start', 'back');
   expect(stored().attempts).toMatchObject([
     { completed: false },
     { numbers: [12, 18], mistakes: 1, stars: 2, completed: true },

@@ -103,7 +103,7 @@ test.each([
   ['headline', ['home-chart', 'cell-91'], '91 is composite'],
   ['instruction', ['home-guided', 'start'], 'Hold 12 for 1 second to split it.'],
   ['gate-answer-problem', ['home-grownUps', 'gate-submit'], 'Type the answer in digits.'],
-  ['answer-lcm', ['home-lcmLesson', 'skip'], 'LCM = 36'],
+  ['answer-lcm', ['home-lcmLesson', 'skip'], 'LCM = 36. Check: 12 × 3 = 36 and 18 × 2 = 36'],
 ])(
   '%s is a live region for TalkBack, and is announced to VoiceOver',
   async (id, presses, words) => {

@@ -23,6 +23,7 @@ import {
   seeded,
   upTo,
 } from '../../../e2e/support/maths';
+import { faultsIn } from '../support/sentences';
 
 fc.configureGlobal({ seed: 2357, numRuns: 300 });
 
@@ -133,17 +134,22 @@ describe('the guided exercise', () => {
   });
 
   test.each([
-    [[12, 18], [], [0, 'right'], 'This 2 came from 12, so it cannot go in “Only 18”.'],
-    [[12, 18], [], [3, 'right'], '12 has a 2 to pair it with, so it goes in “Shared”.'],
+    [[12, 18], [], [0, 'right'], 'This 2 came from 12. So it cannot go in “Only\u00a018”.'],
+    [[12, 18], [], [3, 'right'], '12 has a 2 to pair it with. So it goes in “Shared”.'],
     [
       [12, 18],
       [[0, 'shared']],
       [1, 'shared'],
-      'Every 2 of 18 is in a pair already, so this 2 goes in “Only 12”.',
+      'Every 2 of 18 is in a pair already. So this 2 goes in “Only\u00a012”.',
     ],
-    [[72, 36], [], [0, 'left'], 'Yes! 72 has more 2s than 36 has, so this 2 goes in “Only 72”.'],
-    [[4, 9], [], [2, 'right'], 'Yes! 4 has no 3, so this 3 goes in “Only 9”.'],
-    [[4, 9], [], [0, 'shared'], '9 has no 2, so this 2 goes in “Only 4”.'],
+    [
+      [72, 36],
+      [],
+      [0, 'left'],
+      'Yes! 72 has more 2s than 36 has. So this 2 goes in “Only\u00a072”.',
+    ],
+    [[4, 9], [], [2, 'right'], 'Yes! 4 has no 3. So this 3 goes in “Only\u00a09”.'],
+    [[4, 9], [], [0, 'shared'], '9 has no 2. So this 2 goes in “Only\u00a04”.'],
     [
       [22, 33],
       [],
@@ -154,6 +160,7 @@ describe('the guided exercise', () => {
   ])('for %j, after %j, the drop %j is told: %s', (pair, earlier, drop, line) => {
     const state = earlier.reduce((now, move) => dropLeaf(now, ...move), atDiagram(...pair));
     expect(explainLeafDrop(state, ...drop)).toBe(line);
+    expect(faultsIn(line)).toEqual([]);
   });
 
   test('the GCF’s rule fits what is shared', () => {

@@ -2,6 +2,8 @@ import { listMultiples } from '@/services/numbers/multiples';
 import { storyLength } from '@/services/teaching/factorStory';
 import { METHODS as PLANS } from '@/services/teaching/lessons';
 import { autoPace } from '@/services/teaching/playback';
+import { writeCheck } from '@/services/text/answerText';
+import { EVERYDAY_PROBLEMS } from '@/services/text/everydayText';
 import {
   explainKind,
   speakFactorization,
@@ -64,7 +66,7 @@ describe('factorization', () => {
   );
 
   test.each([
-    [72, 'tree', 0, 'We split 72 until only primes are left.'],
+    [72, 'tree', 0, 'We split 72 into factors, until only primes are left.'],
     [72, 'ladder', 0, 'We divide 72 by primes until we get to 1.'],
     [87, 'tree', 1, 'Add the digits of 87: 8 + 7 = 15, and 3 goes into 15. So 87 = 3 × 29.'],
     [72, 'tree', 5, 'Only primes are left. The prime factorization of 72 is 2³ × 3².'],
@@ -122,7 +124,7 @@ describe('lessons', () => {
     [
       ['multiples', 12, 18],
       [
-        'Tap Next to add a multiple to the row that is behind.',
+        'Count in 12s and 18s until the rows meet. Tap Next or Auto.',
         'The multiples of 18 are behind. What is 18 + 18?',
         'The multiples of 12 are behind. What is 24 + 12?',
         '36 is the first number that is in both rows.',
@@ -190,6 +192,40 @@ describe('lessons', () => {
     }
     expect(wrong).toEqual([]);
   });
+
+  test('the check and the everyday question are true and short for all 9,801 pairs', () => {
+    const numbersIn = (words) => `${words.match(/\d+/g)}`;
+    const pairs = upTo(100, 2).flatMap((a) => upTo(100, 2).map((b) => [a, b]));
+    const wrong = pairs.filter(([a, b]) => {
+      const [least, greatest] = [leastShared(a, b), greatestShared(a, b)];
+      return [
+        ['lcm', least, `${a} × ${least / a} = ${least} and ${b} × ${least / b} = ${least}`],
+        [
+          'gcf',
+          greatest,
+          `${greatest} × ${a / greatest} = ${a} and ${greatest} × ${b / greatest} = ${b}`,
+        ],
+      ].some(([goal, answer, check]) => {
+        const { question, reply } = EVERYDAY_PROBLEMS[goal]([a, b]);
+        return (
+          writeCheck(goal, [a, b]) !== check ||
+          numbersIn(question) !== `${[...new Set([a, b])]}` ||
+          numbersIn(reply) !== `${answer}` ||
+          faultsIn(`${question} ${reply}`).length > 0
+        );
+      });
+    });
+    expect([pairs.length, wrong]).toEqual([9801, []]);
+  });
+
+  test.each([
+    [[12, 18], '6 cm!'],
+    [[7, 7], '7 cm! They need no cutting.'],
+    [[12, 6], '6 cm! The short one stays whole.'],
+    [[8, 15], 'Just 1 cm! Nothing longer fits both.'],
+  ])('ribbons of %j give: %s', (pair, reply) =>
+    expect(EVERYDAY_PROBLEMS.gcf(pair).reply).toBe(reply)
+  );
 
   test('all five methods agree with the published examples', () => {
     for (const goal of ['lcm', 'gcf']) {

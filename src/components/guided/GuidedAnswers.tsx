@@ -9,7 +9,7 @@ import { AnswerLines } from '@/components/shared/text/AnswerLines';
 import { StatusLine } from '@/components/shared/text/StatusLine';
 import type { GuidedState } from '@/services/activities/guided';
 import { starsFor } from '@/services/records/attempts';
-import { guidedAnswers, guidedRules } from '@/services/text/guidedText';
+import { guidedAnswers, guidedChecks, guidedRules } from '@/services/text/guidedText';
 import { space } from '@/theme';
 
 import { Venn } from './Venn';
@@ -25,12 +25,17 @@ export function GuidedAnswers({
 }): ReactNode {
   return (
     <PictureLayout
-      choices={<StatusLine progress="Step 4 of 4" mistakes={state.mistakes} />}
+      tabs={<StatusLine progress="Step 4 of 4" mistakes={state.mistakes} />}
       picture={
         <Slot minHeight={160}>{(size) => <Venn state={state} layout={layOutVenn(size)} />}</Slot>
       }
     >
-      <AnswerLines shown answers={guidedAnswers(state)} rules={guidedRules(state)} />
+      <AnswerLines
+        shown
+        answers={guidedAnswers(state)}
+        checks={guidedChecks(state)}
+        rules={guidedRules(state)}
+      />
       <View style={styles.ending}>
         <Stars testID="stars" count={starsFor(state.mistakes, true)} size={32} />
         <Button testID="finish" label="Finish" onPress={onFinish} style={styles.finish} />

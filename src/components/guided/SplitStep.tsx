@@ -6,7 +6,7 @@ import { PictureCard } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
 import { FactorTree, LARGEST_RADIUS } from '@/components/shared/tree/FactorTree';
 import type { CellControl } from '@/components/shared/tree/TreeCell';
-import { layOutNotedTree, leastTreeHeight } from '@/components/shared/tree/treeLayout';
+import { fromCenter, layOutNotedTree, leastTreeHeight } from '@/components/shared/tree/treeLayout';
 import { useViewport } from '@/hooks/useViewport';
 import type { FactorNode } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
@@ -38,7 +38,7 @@ export function SplitStep({ tree, holdMs, onHold }: SplitStepProps): ReactNode {
         {(size) => (
           <FactorTree
             tree={tree}
-            layout={layOutNotedTree(tree.value, size, LARGEST_RADIUS * zoom)}
+            layout={fromCenter(layOutNotedTree(tree.value, size, LARGEST_RADIUS * zoom), size)}
             control={holdable}
             {...size}
           />

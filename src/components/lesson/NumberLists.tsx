@@ -1,7 +1,9 @@
 import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/shared/text/AppText';
+import type { Size } from '@/components/shared/shapes/geometry';
+import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
+import { useViewport } from '@/hooks/useViewport';
 import { gcf } from '@/services/numbers/ladder';
 import { listMultiples, rowBehind } from '@/services/numbers/multiples';
 import type { NumberPair } from '@/services/numbers/numberPair';
@@ -10,12 +12,13 @@ import { countFrom } from '@/services/numbers/range';
 import { sharedFactors } from '@/services/text/lessonText';
 import { palette, space } from '@/theme';
 
+import { CHIPS_ACROSS, chipSize, linesOf } from './chipLayout';
 import { NumberChip } from './NumberChip';
 
 function TitledList({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View>
-      <AppText bold color={palette.muted} style={styles.title}>
+      <AppText bold color={palette.muted} style={styles.title} {...FIXED_SIZE}>
         {title}
       </AppText>
       {children}
@@ -28,11 +31,12 @@ interface GrowingRowProps {
   count: number;
   /** Rings the last multiple as the LCM. */
   met: boolean;
+  chip: Size;
   testID: string;
 }
 
 /** Keeps its newest entries in view as it grows. */
-function GrowingRow({ base, count, met, testID }: GrowingRowProps): ReactNode {
+function GrowingRow({ base, count, met, chip, testID }: GrowingRowProps): ReactNode {
   const row = useRef<ScrollView>(null);
   const showNewest = (): void => row.current?.scrollToEnd({ animated: false });
   return (
@@ -50,6 +54,7 @@ function GrowingRow({ base, count, met, testID }: GrowingRowProps): ReactNode {
             key={times}
             value={base * times}
             mark={met && times === count ? 'answer' : 'plain'}
+            size={chip}
             answerName="the LCM"
           />
         ))}
@@ -58,11 +63,23 @@ function GrowingRow({ base, count, met, testID }: GrowingRowProps): ReactNode {
   );
 }
 
-export function MultipleRows({ pair, step }: { pair: NumberPair; step: number }): ReactNode {
+/** The chips are sized for the finished rows, so that none changes as the rows grow. */
+export function MultipleRows({
+  pair,
+  step,
+  room,
+}: {
+  pair: NumberPair;
+  step: number;
+  room: Size;
+}): ReactNode {
+  const { zoom } = useViewport();
   const rows = listMultiples(...pair, step);
   const met = rowBehind(rows) === null;
+  const finished = listMultiples(...pair, Infinity);
+  const chip = chipSize(finished, finished.length, room, zoom);
   return (
-    <View style={styles.lists}>
+    <View style={[styles.lists, { width: widthOf(finished, chip, room) }]}>
       {rows.map((row, place) => (
         <GrowingRow
           key={place}
@@ -70,24 +87,34 @@ export function MultipleRows({ pair, step }: { pair: NumberPair; step: number })
           base={pair[place]}
           count={row.length}
           met={met}
+          chip={chip}
         />
       ))}
     </View>
   );
 }
 
-export function FactorLists({ pair }: { pair: NumberPair }): ReactNode {
+export function FactorLists({ pair, room }: { pair: NumberPair; room: Size }): ReactNode {
+  const { zoom } = useViewport();
   const shared = sharedFactors(...pair);
   const greatest = gcf(...pair);
+  const lists = pair.map(factorsOf);
+  const chip = chipSize(lists, linesOf(lists), room, zoom);
   return (
-    <View style={styles.lists}>
-      {pair.map((n, place) => (
-        <TitledList key={place} title={`Factors of ${n}`}>
+    <View
+      style={[
+        styles.lists,
+        { width: Math.min(CHIPS_ACROSS * chip.width + 1, widthOf(lists, chip, room)) },
+      ]}
+    >
+      {lists.map((factors, place) => (
+        <TitledList key={place} title={`Factors of ${pair[place]}`}>
           <View style={styles.wrapped}>
-            {factorsOf(n).map((value) => (
+            {factors.map((value) => (
               <NumberChip
                 key={value}
                 value={value}
+                size={chip}
                 mark={value === greatest ? 'answer' : shared.includes(value) ? 'shared' : 'plain'}
                 answerName="the GCF"
               />
@@ -99,9 +126,12 @@ export function FactorLists({ pair }: { pair: NumberPair }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  lists: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.xs },
-  title: { paddingLeft: space.xs, paddingBottom: space.xs },
+/** Of the longer list, with a point to spare for rounding. */
+const widthOf = (lists: number[][], chip: Size, room: Size): number =>
+  Math.min(room.width, Math.max(...lists.map(({ length }) => length)) * chip.width + 1);
 
+const styles = StyleSheet.create({
+  lists: { flexGrow: 1, minWidth: '42%', justifyContent: 'space-evenly' },
+  title: { paddingLeft: space.xs, paddingBottom: space.xs },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { imageProps } from '@/components/shared/accessibility';
-import { Slot } from '@/components/shared/layout/Slot';
-import { Disc } from '@/components/shared/shapes/Disc';
 import type { Size } from '@/components/shared/shapes/geometry';
-import { AppText, FIXED_SIZE, PictureText } from '@/components/shared/text/AppText';
+import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { FactorTree, LARGEST_RADIUS } from '@/components/shared/tree/FactorTree';
 import {
   GLOW_RADIUS,
@@ -13,105 +10,75 @@ import {
   leastTreeHeight,
 } from '@/components/shared/tree/treeLayout';
 import { useViewport } from '@/hooks/useViewport';
-import { factorTree } from '@/services/numbers/factorTree';
+import { factorTree, splitCount } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
-import { isPrime, primeFactors } from '@/services/numbers/primes';
-import { matchPrimes } from '@/services/numbers/sharedPrimes';
+import { isPrime } from '@/services/numbers/primes';
+import { writeKind } from '@/services/text/factorText';
 import { growingSteps } from '@/services/text/lessonText';
-import { corner, palette, textSize } from '@/theme';
+import { palette } from '@/theme';
+
+import { Pairing, PAIRING_HEIGHT } from './Pairing';
 
 interface PairedTreesProps {
   pair: NumberPair;
   step: number;
+  room: Size;
 }
 
+export const leastPairedHeight = (pair: NumberPair): number =>
+  leastTreeHeight(Math.max(2, growingSteps(...pair))) + PAIRING_HEIGHT.small;
+
 /** Both trees and, once they are grown, their primes lined up so that each pair can be looped. */
-export function PairedTrees({ pair, step }: PairedTreesProps): ReactNode {
-  const { zoom } = useViewport();
+export function PairedTrees({ pair, step, room }: PairedTreesProps): ReactNode {
+  const { zoom, roomy } = useViewport();
   const grown = growingSteps(...pair);
-  const tree = (n: number, size: Size): ReactNode => {
-    const layout = layOutPlannedTree(n, size, LARGEST_RADIUS * zoom, grown);
-    return (
-      <>
-        <FactorTree tree={factorTree(n, step)} layout={layout} {...size} />
-        {isPrime(n) && (
-          <AppText
-            {...FIXED_SIZE}
-            color={palette.prime}
-            style={[styles.note, { top: size.height / 2 + GLOW_RADIUS * layout.radius }]}
-          >
-            {n} is prime
-          </AppText>
-        )}
-      </>
-    );
-  };
   return (
-    <>
+    <View style={room}>
       <View style={styles.trees}>
         {pair.map((n, place) => (
-          <Slot key={place} minHeight={leastTreeHeight(Math.max(2, grown))}>
-            {(size) => tree(n, size)}
-          </Slot>
+          <OneTree
+            key={place}
+            n={n}
+            splits={Math.min(step, splitCount(n))}
+            sizedFor={grown}
+            width={room.width / 2}
+            height={room.height - PAIRING_HEIGHT[roomy ? 'roomy' : 'small'] * zoom}
+          />
         ))}
       </View>
-      <Pairing pair={pair} pairsMade={step - grown} />
-    </>
+      {step >= grown && <Pairing pair={pair} pairsMade={step - grown} />}
+    </View>
   );
 }
 
-/** Only partners stand in one column. It keeps its room while the trees grow. */
-function Pairing({ pair, pairsMade }: { pair: NumberPair; pairsMade: number }): ReactNode {
-  const { zoom, roomy } = useViewport();
-  const { left, shared, right } = matchPrimes(...pair);
-  const columns = [
-    ...shared.map((prime) => [prime, prime]),
-    ...left.map((prime) => [prime, null]),
-    ...right.map((prime) => [null, prime]),
-  ];
-  const radius = (columns.length > 7 ? 11 : roomy ? 16 : 13) * zoom;
-  const spoken = pair.map((n) => `The primes of ${n}: ${primeFactors(n).join(', ')}.`);
-  const cell = [styles.cell, { height: 2 * radius }];
-  const shown = pairsMade >= 0;
+interface OneTreeProps extends Size {
+  n: number;
+  splits: number;
+  /** The splits of the deeper tree, so that both have cells of one size. */
+  sizedFor: number;
+}
+
+function OneTree({ n, splits, sizedFor, width, height }: OneTreeProps): ReactNode {
+  const { zoom } = useViewport();
+  const layout = layOutPlannedTree(n, { width, height }, LARGEST_RADIUS * zoom, sizedFor);
   return (
-    <View
-      {...(shown ? imageProps(spoken.join(' ')) : { 'aria-hidden': true })}
-      style={[styles.pairing, !shown && styles.awaited]}
-    >
-      <View style={[styles.column, styles.loop]}>
-        {pair.map((n, place) => (
-          <View key={place} style={cell}>
-            <PictureText style={{ fontSize: Math.max(textSize.sm, radius) }}>{n}:</PictureText>
-          </View>
-        ))}
-      </View>
-      {columns.map((primes, column) => {
-        const looped = column < Math.min(pairsMade, shared.length);
-        return (
-          <View
-            key={column}
-            testID={looped ? 'prime-pair' : undefined}
-            style={[styles.column, column < shared.length && styles.loop, looped && styles.looped]}
-          >
-            {primes.map((prime, place) => (
-              <View key={place} style={cell}>
-                {prime && <Disc value={prime} radius={radius} look="prime" />}
-              </View>
-            ))}
-          </View>
-        );
-      })}
+    <View>
+      <FactorTree tree={factorTree(n, splits)} layout={layout} width={width} height={height} />
+      {isPrime(n) && (
+        <AppText
+          {...FIXED_SIZE}
+          centered
+          color={palette.prime}
+          style={[styles.note, { top: height / 2 + GLOW_RADIUS * layout.radius }]}
+        >
+          {writeKind(n)}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  trees: { flexGrow: 1, flexDirection: 'row' },
-  note: { position: 'absolute' },
-  pairing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
-  awaited: { opacity: 0 },
-  column: { gap: 2 },
-  loop: { padding: 1, borderWidth: 2, borderRadius: corner.round, borderColor: 'transparent' },
-  looped: { borderColor: palette.accent, backgroundColor: palette.tint },
-  cell: { alignItems: 'flex-end', justifyContent: 'center' },
+  trees: { flexDirection: 'row' },
+  note: { position: 'absolute', left: 0, right: 0 },
 });

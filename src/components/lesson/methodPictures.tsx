@@ -1,45 +1,50 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import { DivisionLadder, leastLadderHeight } from '@/components/shared/ladder/DivisionLadder';
-import { Slot } from '@/components/shared/layout/Slot';
+import type { Size } from '@/components/shared/shapes/geometry';
 import { ladderOf } from '@/services/numbers/ladder';
 import type { NumberPair } from '@/services/numbers/numberPair';
+import { factorsOf } from '@/services/numbers/primes';
 import type { Method } from '@/services/teaching/lessons';
 import { noteOnRung } from '@/services/text/lessonText';
 
+import { leastListsHeight, linesOf } from './chipLayout';
 import { FactorLists, MultipleRows } from './NumberLists';
-import { PairedTrees } from './PairedTrees';
+import { leastPairedHeight, PairedTrees } from './PairedTrees';
 
 interface PictureProps {
   pair: NumberPair;
   step: number;
+  room: Size;
 }
 
-const PICTURES: Record<Method, ComponentType<PictureProps>> = {
-  multiples: MultipleRows,
-  factors: FactorLists,
-  primes: PairedTrees,
-  ladder: PairLadder,
+interface MethodPicture {
+  Picture: ComponentType<PictureProps>;
+  leastHeight: (pair: NumberPair) => number;
+}
+
+export const PICTURES: Record<Method, MethodPicture> = {
+  multiples: { Picture: MultipleRows, leastHeight: (pair) => leastListsHeight(pair.length) },
+  factors: {
+    Picture: FactorLists,
+    leastHeight: (pair) => leastListsHeight(linesOf(pair.map(factorsOf))),
+  },
+  primes: { Picture: PairedTrees, leastHeight: leastPairedHeight },
+  ladder: {
+    Picture: PairLadder,
+    leastHeight: (pair) => leastLadderHeight(ladderOf(pair).rungs.length + 1),
+  },
 };
 
-export function MethodPicture({ method, ...props }: PictureProps & { method: Method }): ReactNode {
-  const Picture = PICTURES[method];
-  return <Picture {...props} />;
-}
-
-function PairLadder({ pair, step }: PictureProps): ReactNode {
+function PairLadder({ pair, step, room }: PictureProps): ReactNode {
   const ladder = ladderOf(pair);
   const { rungs } = ladder;
   return (
-    <Slot minHeight={leastLadderHeight(rungs.length + 2)}>
-      {(size) => (
-        <DivisionLadder
-          ladder={ladder}
-          rungsShown={Math.min(step, rungs.length)}
-          notes={rungs.map(noteOnRung)}
-          {...size}
-        />
-      )}
-    </Slot>
+    <DivisionLadder
+      ladder={ladder}
+      rungsShown={Math.min(step, rungs.length)}
+      notes={rungs.map(noteOnRung)}
+      {...room}
+    />
   );
 }

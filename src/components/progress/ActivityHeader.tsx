@@ -21,8 +21,12 @@ export function ActivityHeader({ activity, count, bestStars }: ActivityHeaderPro
         <AppText testID={`count-${activity}`} size="md" style={styles.count}>
           {writeCount(count, 'attempt')}
         </AppText>
-        <AppText size="md">Best</AppText>
-        <Stars testID={`best-${activity}`} count={bestStars} size={24} />
+        {count > 0 && (
+          <>
+            <AppText size="md">Best</AppText>
+            <Stars testID={`best-${activity}`} count={bestStars} size={24} />
+          </>
+        )}
       </View>
     </CardTop>
   );

@@ -23,11 +23,11 @@ export function AttemptRow({ attempt }: { attempt: Attempt }): ReactNode {
       <AppText size="sm" color={palette.muted} style={styles.words}>
         {`${format(startedAt, 'd MMM yyyy, HH:mm')}\n${details.filter(Boolean).join(', ')}`}
       </AppText>
-      {completed ? (
+      {completed && !isLesson(activity) ? (
         <Stars count={stars} size={18} />
       ) : (
         <AppText size="sm" bold color={palette.muted}>
-          Unfinished
+          {completed ? 'Watched' : 'Unfinished'}
         </AppText>
       )}
     </CardRow>

@@ -1,11 +1,6 @@
-import {
-  byFactors,
-  byLadder,
-  byMultiples,
-  byPrimes,
-  type Goal,
-  type Working,
-} from '../text/lessonText';
+import type { Goal } from '@/services/text/answerText';
+
+import { byFactors, byLadder, byMultiples, byPrimes, type Working } from '../text/lessonText';
 
 interface MethodPlan {
   name: string;

@@ -9,9 +9,8 @@ import {
 import { type FactorNode, nextToSplit, splitBy } from '../numbers/factorTree';
 import type { NumberPair } from '../numbers/numberPair';
 import { type Region, REGIONS } from '../numbers/sharedPrimes';
-import { gcfFromPrimes, writeAnswer } from './answerText';
+import { type Answers, gcfFromPrimes, type Goal, writeAnswer, writeCheck } from './answerText';
 import { alreadyPrime, explainSplit } from './factorText';
-import type { Answers, Goal } from './lessonText';
 import { type Definition, withArticle, writeHoldTime } from './phrases';
 
 export const SETUP_TEXT = {
@@ -45,27 +44,27 @@ export function regionNames({ a, b }: GuidedState): Record<Region, string> {
 export function explainLeafDrop(state: GuidedState, index: number, region: Region): string {
   const { prime, source } = state.placements[index];
   const [own, other] = source === 'a' ? [state.a, state.b] : [state.b, state.a];
-  const names = regionNames(state);
+  const quoted = (named: Region): string => `“${regionNames(state)[named].replace(' ', '\u00a0')}”`;
   const right = judgeLeaf(state, index, region) === 'right';
   const otherLacksIt = other % prime !== 0;
-  const goesAlone = `so this ${prime} goes in “${names[OWN_SIDE[source]]}”.`;
+  const goesAlone = `So this ${prime} goes in ${quoted(OWN_SIDE[source])}.`;
 
   if (region === 'shared') {
     if (right)
       return `Yes! Both numbers have ${withArticle(prime)}. That pair counts once, so we keep one ${prime}.`;
     return otherLacksIt
-      ? `${other} has no ${prime}, ${goesAlone}`
-      : `Every ${prime} of ${other} is in a pair already, ${goesAlone}`;
+      ? `${other} has no ${prime}. ${goesAlone}`
+      : `Every ${prime} of ${other} is in a pair already. ${goesAlone}`;
   }
   if (right) {
     return otherLacksIt
-      ? `Yes! ${other} has no ${prime}, ${goesAlone}`
-      : `Yes! ${own} has more ${prime}s than ${other} has, ${goesAlone}`;
+      ? `Yes! ${other} has no ${prime}. ${goesAlone}`
+      : `Yes! ${own} has more ${prime}s than ${other} has. ${goesAlone}`;
   }
   if (own === other) return `Both numbers are ${own}, so every prime goes in “Shared”.`;
   return region === OWN_SIDE[source]
-    ? `${other} has ${withArticle(prime)} to pair it with, so it goes in “Shared”.`
-    : `This ${prime} came from ${own}, so it cannot go in “${names[region]}”.`;
+    ? `${other} has ${withArticle(prime)} to pair it with. So it goes in “Shared”.`
+    : `This ${prime} came from ${own}. So it cannot go in ${quoted(region)}.`;
 }
 
 export function guidedRules(state: GuidedState): Record<Goal, string> {
@@ -85,3 +84,8 @@ export function guidedAnswers(state: GuidedState): Answers {
   const everyPrime = REGIONS.flatMap((region) => placed[region]);
   return { gcf: gcfFromPrimes(placed.shared), lcm: writeAnswer('LCM', everyPrime) };
 }
+
+export const guidedChecks = ({ a, b }: GuidedState): Answers => ({
+  gcf: writeCheck('gcf', [a, b]),
+  lcm: writeCheck('lcm', [a, b]),
+});

@@ -3,13 +3,9 @@ import { gcf, ladderOf, lcm, leftColumn, type Rung } from '../numbers/ladder';
 import { listingSteps, listMultiples, rowBehind } from '../numbers/multiples';
 import { factorsOf, isComposite, isPrime } from '../numbers/primes';
 import { matchPrimes } from '../numbers/sharedPrimes';
-import { gcfFromPrimes, writeAnswer } from './answerText';
+import { type Answers, gcfFromPrimes, type Goal, writeAnswer } from './answerText';
 import type { StepNote } from './factorText';
 import { withArticle, writeList } from './phrases';
-
-export type Goal = 'lcm' | 'gcf';
-
-export type Answers = Partial<Record<Goal, string>>;
 
 /** One method worked for one pair. Its answers show at `lastStep`. */
 export interface Working {
@@ -26,7 +22,7 @@ export function byMultiples(a: number, b: number): Working {
       const rows = listMultiples(a, b, step);
       const behind = rowBehind(rows);
       if (behind === null) return `${common} is the first number that is in both rows.`;
-      if (step === 0) return 'Tap Next to add a multiple to the row that is behind.';
+      if (step === 0) return `Count in ${a}s and ${b}s until the rows meet. Tap Next or Auto.`;
       const row = rows[behind];
       return `The multiples of ${row[0]} are behind. What is ${row.at(-1)} + ${row[0]}?`;
     },

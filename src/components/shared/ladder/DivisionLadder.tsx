@@ -27,7 +27,7 @@ interface DivisionLadderProps extends Size {
   openBottom?: boolean;
 }
 
-const TALLEST_ROW = 68;
+const TALLEST_ROW = 88;
 const SHORTEST_ROW = 22.5;
 
 export const leastLadderHeight = (rungs: number): number => (rungs + 1) * SHORTEST_ROW;
@@ -55,7 +55,7 @@ export function DivisionLadder(props: DivisionLadderProps): ReactNode {
   const row = Math.min(
     TALLEST_ROW * zoom,
     (height - (roomy ? space.md : 0)) / rowCount,
-    (width * (ladder.foot.length > 1 ? 0.6 : 0.48)) / across
+    (width * (ladder.foot.length > 1 ? 0.7 : 0.48)) / across
   );
   // The ladder and its notes stand together in the middle of their room.
   const longestReason = Math.max(0, ...notes.map(({ reason }) => reason?.length ?? 0));

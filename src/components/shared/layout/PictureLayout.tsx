@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   left: { position: 'absolute', left: 0, top: 0, bottom: 0 },
   right: { alignSelf: 'flex-end' },
   picture: { height: 2 * TARGET },
-  panel: { flexShrink: 1, justifyContent: 'space-between' },
+  panel: { flexShrink: 1, justifyContent: 'center' },
   choices: { flexGrow: 0, flexShrink: 0 },
   yielding: { flexShrink: 1000, minHeight: TARGET },
 });

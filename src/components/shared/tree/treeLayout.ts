@@ -130,3 +130,9 @@ export function layOutNotedTree(n: number, room: Size, largest: number): TreeLay
   const middles = countFrom(0, splits - 1).map((level) => root.y + (level + 0.5) * row);
   return { ...tree, notes: { width: notesWidth, height: row, middles } };
 }
+
+/** Starts a planned tree in the middle of its room, from where its first split carries it aside. */
+export const fromCenter = (layout: TreeLayout, { width, height }: Size): TreeLayout => ({
+  ...layout,
+  keyframes: [[{ x: width / 2, y: height / 2 }], ...layout.keyframes],
+});
