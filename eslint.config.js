@@ -8,6 +8,7 @@ const FORBIDDEN = {
   screens: ['navigation'],
   components: ['navigation', 'screens', 'store'],
   hooks: ['navigation', 'screens', 'components'],
+  'hooks/shared': ['hooks/screens'],
   store: ['navigation', 'screens', 'components', 'hooks', 'theme'],
   services: ['navigation', 'screens', 'components', 'hooks', 'store', 'theme'],
   theme: ['navigation', 'screens', 'components', 'hooks', 'store', 'services'],

@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { afterPaint } from '@/hooks/afterPaint';
-import { keepFocus } from '@/hooks/keepFocus';
+import { afterPaint } from '@/hooks/shared/afterPaint';
+import { keepFocus } from '@/hooks/shared/keepFocus';
 import { ErrorScreen } from '@/screens/ErrorScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { noteShift } from '@/services/input/tapGuard';

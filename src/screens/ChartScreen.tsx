@@ -9,7 +9,7 @@ import { ViewSelector } from '@/components/chart/ViewSelector';
 import { Button } from '@/components/shared/controls/Buttons';
 import { PictureLayout } from '@/components/shared/layout/PictureLayout';
 import { Screen } from '@/components/shared/layout/Screen';
-import { useChart } from '@/hooks/useChart';
+import { useChart } from '@/hooks/screens/useChart';
 import { corner, palette, space } from '@/theme';
 
 export function ChartScreen(): ReactNode {

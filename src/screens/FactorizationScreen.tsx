@@ -7,7 +7,7 @@ import { IconButton } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Screen } from '@/components/shared/layout/Screen';
 import { Message } from '@/components/shared/text/Message';
-import { usePractice } from '@/hooks/usePractice';
+import { usePractice } from '@/hooks/screens/usePractice';
 import type { ScreenProps } from '@/navigation/routes';
 import { readFactorable } from '@/services/numbers/parse';
 import { isComposite } from '@/services/numbers/primes';

@@ -8,7 +8,7 @@ import { SettingsSection } from '@/components/grownUps/SettingsSection';
 import { AboveKeyboard } from '@/components/shared/layout/AboveKeyboard';
 import { Screen } from '@/components/shared/layout/Screen';
 import { Scroller } from '@/components/shared/layout/Scroller';
-import { useInForeground } from '@/hooks/useInForeground';
+import { useInForeground } from '@/hooks/shared/useInForeground';
 import { useStore } from '@/store';
 
 export function GrownUpsScreen(): ReactNode {

@@ -4,9 +4,9 @@ import { GuidedAnswers } from '@/components/guided/GuidedAnswers';
 import { GuidedSetup } from '@/components/guided/GuidedSetup';
 import { GuidedSteps } from '@/components/guided/GuidedSteps';
 import { BoardScreen } from '@/components/shared/layout/BoardScreen';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useGuided } from '@/hooks/useGuided';
-import { useHoldMs } from '@/hooks/usePacing';
+import { useGuided } from '@/hooks/screens/useGuided';
+import { useAppNavigation } from '@/hooks/shared/useAppNavigation';
+import { useHoldMs } from '@/hooks/shared/usePacing';
 import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { useStore } from '@/store';
 

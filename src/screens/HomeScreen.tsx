@@ -11,7 +11,7 @@ import { IconButton, Tappable } from '@/components/shared/controls/Buttons';
 import { Screen } from '@/components/shared/layout/Screen';
 import { Scroller } from '@/components/shared/layout/Scroller';
 import { AppText } from '@/components/shared/text/AppText';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppNavigation } from '@/hooks/shared/useAppNavigation';
 import { useStore } from '@/store';
 import { palette, space } from '@/theme';
 

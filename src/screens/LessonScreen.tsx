@@ -9,7 +9,7 @@ import { Screen } from '@/components/shared/layout/Screen';
 import { PairChooser } from '@/components/shared/pickers/PairChooser';
 import { AnswerLines } from '@/components/shared/text/AnswerLines';
 import { Message } from '@/components/shared/text/Message';
-import { useLesson } from '@/hooks/useLesson';
+import { useLesson } from '@/hooks/screens/useLesson';
 import type { ScreenProps } from '@/navigation/routes';
 import { CHART_NUMBERS } from '@/services/numbers/range';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
-import { useLesson } from '@/hooks/useLesson';
+import { useLesson } from '@/hooks/screens/useLesson';
 import { LESSONS } from '@/services/teaching/lessons';
 
 import { resetPhone, setAppState, stored } from '../support/app';

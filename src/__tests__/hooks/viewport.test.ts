@@ -1,4 +1,4 @@
-import { measureViewport } from '@/hooks/useViewport';
+import { measureViewport } from '@/hooks/shared/useViewport';
 
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/shared/layout/Card';
 import { Dialog } from '@/components/shared/layout/Dialog';
 import { Slot } from '@/components/shared/layout/Slot';
 import { Message } from '@/components/shared/text/Message';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { sentencePerLine } from '@/services/text/phrases';
 import { space } from '@/theme';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
-import { useViewport, type Viewport } from '@/hooks/useViewport';
+import { useViewport, type Viewport } from '@/hooks/shared/useViewport';
 import { writeRows } from '@/services/text/dotsText';
 import { sentencePerLine } from '@/services/text/phrases';
 import { palette, space } from '@/theme';

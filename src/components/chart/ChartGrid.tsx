@@ -5,7 +5,7 @@ import { HundredGrid } from '@/components/shared/grid/HundredGrid';
 import { Sweep } from '@/components/shared/grid/Sweep';
 import { PictureCard } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
-import { usePrevious } from '@/hooks/usePrevious';
+import { usePrevious } from '@/hooks/shared/usePrevious';
 import { CHART_NUMBERS } from '@/services/numbers/range';
 import { isCrossedOut, keptPrimes, LAST_SIEVE_STEP } from '@/services/numbers/sieve';
 import { type ChartView, numbersInView } from '@/services/teaching/chartViews';

@@ -12,7 +12,7 @@ import {
 import { AnimatedPath } from '@/components/shared/shapes/AnimatedPath';
 import { Drawing } from '@/components/shared/shapes/Drawing';
 import { tenths } from '@/components/shared/shapes/geometry';
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/shared/useEntrance';
 import { crossedOut, newlyCrossedOut } from '@/services/numbers/sieve';
 import { palette, timings, tintOpacity } from '@/theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Segment, Segments } from '@/components/shared/controls/Segments';
 import { AppText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import {
   CHART_VIEWS,
   type ChartView,

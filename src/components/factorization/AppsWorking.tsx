@@ -7,7 +7,7 @@ import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { FactorTree, LARGEST_RADIUS } from '@/components/shared/tree/FactorTree';
 import type { CellControl } from '@/components/shared/tree/TreeCell';
 import { layOutPlannedTree } from '@/components/shared/tree/treeLayout';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { factorTree } from '@/services/numbers/factorTree';
 import { ladderOf } from '@/services/numbers/ladder';
 import type { FactorMethod } from '@/services/teaching/factorStory';

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { imageProps } from '@/components/shared/accessibility';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { Equation } from '@/components/shared/text/Equation';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { powersOf, writePower } from '@/services/numbers/notation';
 import { isPrime } from '@/services/numbers/primes';
 import { explainPower, speakFactorization, writeFactorization } from '@/services/text/factorText';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Tappable } from '@/components/shared/controls/Buttons';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { PracticeKey } from '@/services/activities/practice';
 import { PRIME_KEY } from '@/services/text/practiceText';
 import { corner, palette, space } from '@/theme';

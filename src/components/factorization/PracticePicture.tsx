@@ -8,7 +8,7 @@ import type { Size } from '@/components/shared/shapes/geometry';
 import { FactorTree, LARGEST_RADIUS, lookByKind } from '@/components/shared/tree/FactorTree';
 import { type CellControl, type CellControlProps, haloOf } from '@/components/shared/tree/TreeCell';
 import { layOutGrowingTree, leastTreeHeight } from '@/components/shared/tree/treeLayout';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { currentCell, ladderSoFar, openCells, type Practice } from '@/services/activities/practice';
 import { type FactorNode, splitCount } from '@/services/numbers/factorTree';
 import { divisionsOf } from '@/services/numbers/ladder';

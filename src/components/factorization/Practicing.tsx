@@ -7,8 +7,8 @@ import { PictureLayout } from '@/components/shared/layout/PictureLayout';
 import { Slot } from '@/components/shared/layout/Slot';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
-import type { PracticeActions } from '@/hooks/usePractice';
-import { useViewport } from '@/hooks/useViewport';
+import type { PracticeActions } from '@/hooks/screens/usePractice';
+import { useViewport } from '@/hooks/shared/useViewport';
 import {
   currentCell,
   hasAnotherWay,

@@ -6,8 +6,8 @@ import { imageProps } from '@/components/shared/accessibility';
 import { Disc, type DiscLook } from '@/components/shared/shapes/Disc';
 import { easeInOut } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { useEntrance } from '@/hooks/useEntrance';
-import { useViewport } from '@/hooks/useViewport';
+import { useEntrance } from '@/hooks/shared/useEntrance';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { primeFactors } from '@/services/numbers/primes';
 import { palette, timings } from '@/theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Appear } from '@/components/shared/shapes/Appear';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { Practice } from '@/services/activities/practice';
 import { factorTree, leavesOf } from '@/services/numbers/factorTree';
 import { primeFactors } from '@/services/numbers/primes';

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/shared/accessibility';
 import { AppText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { corner, palette, space, textSize, typeface } from '@/theme';
 
 export function FormProblem({ words, testID }: { words?: string; testID: string }): ReactNode {

@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/components/shared/accessibility';
 import { Button } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { AppText } from '@/components/shared/text/AppText';
-import { useInForeground } from '@/hooks/useInForeground';
+import { useInForeground } from '@/hooks/shared/useInForeground';
 import { askGateQuestion, opensGate } from '@/services/activities/gate';
 import { GATE_TEXT } from '@/services/text/grownUpsText';
 import { palette, space } from '@/theme';

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/shared/controls/Buttons';
 import { CardRow } from '@/components/shared/layout/Card';
 import { AppText } from '@/components/shared/text/AppText';
 import { PairLabel } from '@/components/shared/text/PairLabel';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { SavedPair } from '@/services/records/pairs';
 import { palette } from '@/theme';
 

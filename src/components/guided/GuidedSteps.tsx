@@ -7,8 +7,8 @@ import { Slot } from '@/components/shared/layout/Slot';
 import { AppText } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
 import { StatusLine } from '@/components/shared/text/StatusLine';
-import type { Guided } from '@/hooks/useGuided';
-import { useViewport } from '@/hooks/useViewport';
+import type { Guided } from '@/hooks/screens/useGuided';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { canAdvance, type GuidedState, treeInHand } from '@/services/activities/guided';
 import { guidedInstruction } from '@/services/text/guidedText';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/shared/layout/Card';
 import { Disc } from '@/components/shared/shapes/Disc';
 import { centeredAt, type Size } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { GuidedState, Source } from '@/services/activities/guided';
 import { type Region, REGIONS } from '@/services/numbers/sharedPrimes';
 import { palette, space, textSize } from '@/theme';

@@ -7,7 +7,7 @@ import { Slot } from '@/components/shared/layout/Slot';
 import { FactorTree, LARGEST_RADIUS } from '@/components/shared/tree/FactorTree';
 import type { CellControl } from '@/components/shared/tree/TreeCell';
 import { fromCenter, layOutNotedTree, leastTreeHeight } from '@/components/shared/tree/treeLayout';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { FactorNode } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { Tappable } from '@/components/shared/controls/Buttons';
 import { AppText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { RouteName } from '@/navigation/routes';
 import { ACTIVITY_TITLES } from '@/services/text/titles';
 import { corner, palette, space } from '@/theme';

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { circlePath } from '@/components/shared/shapes/geometry';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
 import { membranePath } from '@/components/shared/tree/divisionShapes';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { palette, space, TARGET } from '@/theme';
 
 export function Brand(): ReactNode {

@@ -5,7 +5,7 @@ import { PictureCard } from '@/components/shared/layout/Card';
 import { Slot } from '@/components/shared/layout/Slot';
 import type { Size } from '@/components/shared/shapes/geometry';
 import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Method } from '@/services/teaching/lessons';
 import type { Goal } from '@/services/text/answerText';

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/components/shared/shapes/geometry';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { gcf } from '@/services/numbers/ladder';
 import { listMultiples, rowBehind } from '@/services/numbers/multiples';
 import type { NumberPair } from '@/services/numbers/numberPair';

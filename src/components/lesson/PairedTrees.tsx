@@ -9,7 +9,7 @@ import {
   layOutPlannedTree,
   leastTreeHeight,
 } from '@/components/shared/tree/treeLayout';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { factorTree, splitCount } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { isPrime } from '@/services/numbers/primes';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { imageProps } from '@/components/shared/accessibility';
 import { Disc } from '@/components/shared/shapes/Disc';
 import { PictureText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { primeFactors } from '@/services/numbers/primes';
 import { matchPrimes } from '@/services/numbers/sharedPrimes';

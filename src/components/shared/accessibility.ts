@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, type AccessibilityProps, Platform, type ViewProps } from 'react-native';
 
-import type { Hold } from '@/hooks/useHold';
+import type { Hold } from '@/hooks/shared/useHold';
 
 /** Makes a drawing one stop for a screen reader. */
 export const imageProps = (label: string): ViewProps => ({

@@ -6,7 +6,7 @@ import { Button } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Stars } from '@/components/shared/shapes/Stars';
 import { AppText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { Attempt } from '@/services/records/attempts';
 import { PRAISE } from '@/services/text/gameText';
 import { writeDuration } from '@/services/text/phrases';

@@ -8,7 +8,7 @@ import { Appear } from '@/components/shared/shapes/Appear';
 import { Disc } from '@/components/shared/shapes/Disc';
 import type { Point } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { type Hold, useHold } from '@/hooks/useHold';
+import { type Hold, useHold } from '@/hooks/shared/useHold';
 import { isPrime } from '@/services/numbers/primes';
 import { kindLabel } from '@/services/text/factorText';
 import { corner, palette, space } from '@/theme';

@@ -8,8 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { type PressDetails, usePress } from '@/hooks/usePress';
-import { useViewport } from '@/hooks/useViewport';
+import { type PressDetails, usePress } from '@/hooks/shared/usePress';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { PressRule } from '@/services/input/tapGuard';
 import { corner, palette, pressedLook, space } from '@/theme';
 

@@ -7,7 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StepPlayer } from '@/hooks/useStepPlayer';
+import type { StepPlayer } from '@/hooks/shared/useStepPlayer';
 import { corner, palette, TARGET } from '@/theme';
 
 import { IconButton } from './Buttons';

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Hold } from '@/hooks/useHold';
-import { usePress } from '@/hooks/usePress';
+import type { Hold } from '@/hooks/shared/useHold';
+import { usePress } from '@/hooks/shared/usePress';
 import { corner, palette } from '@/theme';
 
 import { holdAction } from '../accessibility';

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { type NativeTouchEvent, Pressable, type PressableProps } from 'react-native';
 
-import { usePress } from '@/hooks/usePress';
+import { usePress } from '@/hooks/shared/usePress';
 
 import { centeredAt, type Circle, type Point, type Size } from '../shapes/geometry';
 import { type Zone, zoneAt } from './zones';

@@ -4,7 +4,7 @@ import { type SharedValue, useSharedValue, withSpring } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
-import { useInForeground } from '@/hooks/useInForeground';
+import { useInForeground } from '@/hooks/shared/useInForeground';
 import { springs } from '@/theme';
 
 import type { Point } from '../shapes/geometry';

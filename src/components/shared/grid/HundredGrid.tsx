@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react'
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { useTapGuard } from '@/hooks/usePress';
+import { useTapGuard } from '@/hooks/shared/usePress';
 import { CHART_NUMBERS } from '@/services/numbers/range';
 import { palette } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAnimatedProps } from 'react-native-reanimated';
 
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/shared/useEntrance';
 import { palette, timings } from '@/theme';
 
 import { AnimatedPath } from '../shapes/AnimatedPath';

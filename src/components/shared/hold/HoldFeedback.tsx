@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useEntrance } from '@/hooks/useEntrance';
-import type { Hold } from '@/hooks/useHold';
+import { useEntrance } from '@/hooks/shared/useEntrance';
+import type { Hold } from '@/hooks/shared/useHold';
 import { palette, timings } from '@/theme';
 
 import { centeredAt } from '../shapes/geometry';

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { type HoldOptions, useHold } from '@/hooks/useHold';
-import { usePress } from '@/hooks/usePress';
+import { type HoldOptions, useHold } from '@/hooks/shared/useHold';
+import { usePress } from '@/hooks/shared/usePress';
 import { TARGET } from '@/theme';
 
 import { holdOnActivate } from '../accessibility';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePrevious } from '@/hooks/usePrevious';
-import { useViewport } from '@/hooks/useViewport';
+import { usePrevious } from '@/hooks/shared/usePrevious';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { Ladder } from '@/services/numbers/ladder';
 import { kindOf } from '@/services/numbers/primes';
 import type { StepNote } from '@/services/text/factorText';

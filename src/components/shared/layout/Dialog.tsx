@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { Modal, type ModalProps, Pressable, StyleSheet, View } from 'react-native';
 
-import { usePress } from '@/hooks/usePress';
-import { useViewport } from '@/hooks/useViewport';
+import { usePress } from '@/hooks/shared/usePress';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { noteShift } from '@/services/input/tapGuard';
 import { corner, palette, space } from '@/theme';
 

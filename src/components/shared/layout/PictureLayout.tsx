@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { TARGET } from '@/theme';
 
 import { Scroller } from './Scroller';

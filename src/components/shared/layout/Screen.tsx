@@ -2,8 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useViewport } from '@/hooks/useViewport';
+import { useAppNavigation } from '@/hooks/shared/useAppNavigation';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { palette, space } from '@/theme';
 
 import { IconButton } from '../controls/Buttons';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { measureViewport, ViewportContext } from '@/hooks/useViewport';
+import { measureViewport, ViewportContext } from '@/hooks/shared/useViewport';
 
 export function ViewportProvider({ children }: PropsWithChildren): ReactNode {
   // Android's window size can leave out the system bars, which the insets would then take off

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 
 import { COLUMNS } from '../grid/gridShapes';
 import { HundredGrid } from '../grid/HundredGrid';

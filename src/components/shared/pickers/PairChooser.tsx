@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { suggestPair } from '@/services/activities/suggestPair';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { SavedPair } from '@/services/records/pairs';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/shared/useEntrance';
 import { timings } from '@/theme';
 
 interface AppearProps extends PropsWithChildren {

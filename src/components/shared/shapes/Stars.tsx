@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { countFrom } from '@/services/numbers/range';
 import { MOST_STARS } from '@/services/records/attempts';
 import { writeCount } from '@/services/text/phrases';

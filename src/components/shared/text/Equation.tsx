@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useViewport } from '@/hooks/useViewport';
+import { useViewport } from '@/hooks/shared/useViewport';
 import { space, type TextSize, textSize } from '@/theme';
 
 import { AppText, type AppTextProps, TITLE_GROWTH } from './AppText';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePrevious } from '@/hooks/usePrevious';
-import { useViewport } from '@/hooks/useViewport';
+import { usePrevious } from '@/hooks/shared/usePrevious';
+import { useViewport } from '@/hooks/shared/useViewport';
 import type { StepNote } from '@/services/text/factorText';
 import { keepSumsWhole } from '@/services/text/phrases';
 import { palette, space, type TextSize } from '@/theme';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnimatedProps } from 'react-native-reanimated';
 
-import { useDivisionMs } from '@/hooks/usePacing';
+import { useDivisionMs } from '@/hooks/shared/usePacing';
 import { cellsOf, type FactorNode, parentsOf, splitsOf } from '@/services/numbers/factorTree';
 import { isPrime } from '@/services/numbers/primes';
 import { noteOn } from '@/services/text/factorText';

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+import { useAttempt } from '@/hooks/shared/useAttempt';
+import { useStepMs } from '@/hooks/shared/usePacing';
+import { type StepPlayer, useStepPlayer } from '@/hooks/shared/useStepPlayer';
 import {
   afterPress,
   OPENING_VISIT,
@@ -12,10 +15,6 @@ import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
 import { autoPace, type PlaybackCommand } from '@/services/teaching/playback';
 import type { Answers } from '@/services/text/answerText';
 import { HURRYING_LINE } from '@/services/text/lessonText';
-
-import { useAttempt } from './useAttempt';
-import { useStepMs } from './usePacing';
-import { type StepPlayer, useStepPlayer } from './useStepPlayer';
 
 interface Lesson {
   pair: NumberPair;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { useAppNavigation } from '@/hooks/shared/useAppNavigation';
 import { isComposite } from '@/services/numbers/primes';
 import { LAST_SIEVE_STEP } from '@/services/numbers/sieve';
 import { type ChartView, opensFactorization } from '@/services/teaching/chartViews';
@@ -8,8 +9,6 @@ import { tapCaptions, viewCaptions } from '@/services/text/chartText';
 import type { Caption } from '@/services/text/dotsText';
 import { sieveCaption } from '@/services/text/sieveText';
 import { useStore } from '@/store';
-
-import { useAppNavigation } from './useAppNavigation';
 
 interface Chart {
   view: ChartView;

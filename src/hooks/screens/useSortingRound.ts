@@ -1,15 +1,14 @@
 import { useLayoutEffect, useState } from 'react';
 
+import { type Outcome, useAttempt } from '@/hooks/shared/useAttempt';
+import { useHoldMs } from '@/hooks/shared/usePacing';
+import { useSounds } from '@/hooks/shared/useSounds';
 import { judgeTile, type RoundState, type SortKind } from '@/services/activities/sortingRound';
 import { isPrime } from '@/services/numbers/primes';
 import type { Activity, Attempt } from '@/services/records/attempts';
 import { alreadyPrime } from '@/services/text/factorText';
 import { explainTileDrop, placeBeforeHolding, roundPrompt } from '@/services/text/gameText';
 import { useStore } from '@/store';
-
-import { type Outcome, useAttempt } from './useAttempt';
-import { useHoldMs } from './usePacing';
-import { useSounds } from './useSounds';
 
 interface SortingRound {
   round: RoundState | null;

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { useStepMs } from '@/hooks/shared/usePacing';
+import { type StepPlayer, useStepPlayer } from '@/hooks/shared/useStepPlayer';
 import { splitCount } from '@/services/numbers/factorTree';
 import { type FactorMethod, storyLength } from '@/services/teaching/factorStory';
-
-import { useStepMs } from './usePacing';
-import { type StepPlayer, useStepPlayer } from './useStepPlayer';
 
 export interface FactorStory {
   method: FactorMethod;

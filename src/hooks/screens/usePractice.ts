@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { useSounds } from '@/hooks/shared/useSounds';
 import { nextNumber } from '@/services/activities/nextNumber';
 import {
   chooseCell,
@@ -17,8 +18,6 @@ import {
   withWorking,
 } from '@/services/activities/practiceVisit';
 import type { FactorMethod } from '@/services/teaching/factorStory';
-
-import { useSounds } from './useSounds';
 
 export interface PracticeActions {
   chooseMethod: (method: FactorMethod) => void;

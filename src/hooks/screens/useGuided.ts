@@ -1,14 +1,13 @@
 import { useLayoutEffect, useState } from 'react';
 
+import { type Outcome, useAttempt } from '@/hooks/shared/useAttempt';
+import { useSounds } from '@/hooks/shared/useSounds';
 import { type GuidedState, judgeLeaf, treeInHand } from '@/services/activities/guided';
 import { cellWithId } from '@/services/numbers/factorTree';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import type { Region } from '@/services/numbers/sharedPrimes';
 import { explainCellHold, explainLeafDrop } from '@/services/text/guidedText';
 import { useStore } from '@/store';
-
-import { type Outcome, useAttempt } from './useAttempt';
-import { useSounds } from './useSounds';
 
 export interface Guided {
   state: GuidedState | null;
