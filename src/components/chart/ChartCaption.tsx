@@ -62,7 +62,7 @@ export function ChartCaption({ still, onEnlarge, ...page }: ChartCaptionProps): 
       testID="headline"
       bold
       centered={roomy}
-      size={roomy ? 'lg' : 'md'}
+      size="lead"
       mostGrowth={TITLE_GROWTH}
       color={color}
       {...live}

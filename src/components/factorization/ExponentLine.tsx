@@ -4,7 +4,6 @@ import { StyleSheet, Text, View } from 'react-native';
 import { imageProps } from '@/components/shared/accessibility';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { Equation } from '@/components/shared/text/Equation';
-import { useViewport } from '@/hooks/shared/useViewport';
 import { powersOf, writePower } from '@/services/numbers/notation';
 import { isPrime } from '@/services/numbers/primes';
 import { explainPower, speakFactorization, writeFactorization } from '@/services/text/factorText';
@@ -23,7 +22,6 @@ interface ExponentLineProps {
 /** "72 = 2³ × 3²". */
 export function ExponentLine({ n, found, named, explained }: ExponentLineProps): ReactNode {
   const meaning = explainPower(n);
-  const { roomy } = useViewport();
   const text = writeFactorization(n);
   const powers = powersOf(n).map((power, index) => (
     <Fragment key={power.prime}>
@@ -44,7 +42,7 @@ export function ExponentLine({ n, found, named, explained }: ExponentLineProps):
         </AppText>
       )}
       <View {...imageProps(speakFactorization(n))}>
-        <Equation testID="result" text={text} size={roomy ? 'xxl' : 'xl'}>
+        <Equation testID="result" text={text} size="display">
           {isPrime(n) ? text : [`${n} = `, ...powers]}
         </Equation>
       </View>

@@ -61,12 +61,7 @@ function Route({
         <AppText size="xs" color={palette.muted} style={styles.words} {...FIXED_SIZE}>
           {name}
         </AppText>
-        <AppText
-          size={roomy ? 'md' : 'sm'}
-          bold
-          style={[styles.words, styles.start]}
-          {...FIXED_SIZE}
-        >
+        <AppText bold style={[styles.words, styles.start]} {...FIXED_SIZE}>
           {start}
         </AppText>
       </View>

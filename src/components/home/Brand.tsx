@@ -26,12 +26,7 @@ export function Brand(): ReactNode {
           strokeWidth={2}
         />
       </Svg>
-      <AppText
-        heading={1}
-        mostGrowth={TITLE_GROWTH}
-        size={roomy ? 'xxl' : 'xl'}
-        style={styles.name}
-      >
+      <AppText heading={1} mostGrowth={TITLE_GROWTH} size="display" style={styles.name}>
         Prime Cells
       </AppText>
     </View>

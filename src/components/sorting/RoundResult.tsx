@@ -6,7 +6,6 @@ import { Button } from '@/components/shared/controls/Buttons';
 import { Card } from '@/components/shared/layout/Card';
 import { Stars } from '@/components/shared/shapes/Stars';
 import { AppText } from '@/components/shared/text/AppText';
-import { useViewport } from '@/hooks/shared/useViewport';
 import type { Attempt } from '@/services/records/attempts';
 import { PRAISE } from '@/services/text/gameText';
 import { writeDuration } from '@/services/text/phrases';
@@ -19,11 +18,10 @@ interface RoundResultProps {
 }
 
 export function RoundResult({ attempt, onPlayAgain, onHome }: RoundResultProps): ReactNode {
-  const { roomy } = useViewport();
   const live = useAnnouncement(PRAISE[attempt.stars]);
   return (
     <View style={styles.result}>
-      <AppText role="alert" {...live} bold centered mostGrowth={1} size={roomy ? 'xxl' : 'xl'}>
+      <AppText role="alert" {...live} bold centered mostGrowth={1} size="display">
         {PRAISE[attempt.stars]}
       </AppText>
       <Card style={[styles.row, styles.figures]}>

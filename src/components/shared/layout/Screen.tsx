@@ -50,7 +50,7 @@ function TitleBar({ title, action }: ScreenFrameProps): ReactNode {
         pressRule="back"
         onPress={back}
       />
-      <AppText heading={1} size={roomy ? 'xl' : 'lg'} mostGrowth={TITLE_GROWTH} style={styles.fill}>
+      <AppText heading={1} size="title" mostGrowth={TITLE_GROWTH} style={styles.fill}>
         {title}
       </AppText>
       {action}

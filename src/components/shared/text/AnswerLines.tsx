@@ -25,7 +25,7 @@ const CHECK = 'Check: ';
 const GOALS: Goal[] = ['gcf', 'lcm'];
 
 export function AnswerLines({ answers, checks, shown, rules }: AnswerLinesProps): ReactNode {
-  const { roomy, gap } = useViewport();
+  const { gap } = useViewport();
   const lines = GOALS.flatMap((goal) =>
     answers[goal] ? [{ goal, text: answers[goal], check: checks[goal] }] : []
   );
@@ -47,13 +47,13 @@ export function AnswerLines({ answers, checks, shown, rules }: AnswerLinesProps)
           <Equation
             testID={shown ? `answer-${goal}` : undefined}
             text={text}
-            size={roomy ? 'lg' : 'md'}
+            size="lead"
             color={palette.accentDark}
           >
             {shown ? text : '\u00a0'}
           </Equation>
           {check && (
-            <Equation text={CHECK + check} size={roomy ? 'md' : 'sm'} bold={false}>
+            <Equation text={CHECK + check} bold={false}>
               {shown ? (
                 <>
                   {CHECK}

@@ -2,17 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useViewport } from '@/hooks/shared/useViewport';
-import { palette, type TextSize, textSize, typeface } from '@/theme';
+import { palette, type TextRole, textRoles, type TextSize, textSize, typeface } from '@/theme';
 
 export interface AppTextProps extends TextProps {
-  /** Without one: 16, or 14 on a small phone. */
-  size?: TextSize;
+  size?: TextSize | TextRole;
   color?: string;
   bold?: boolean;
   centered?: boolean;
   heading?: 1 | 2;
   /** How far the device's text size may enlarge it, for text in a bar that never scrolls away. */
   mostGrowth?: number;
+}
+
+const isRole = (size: string): size is TextRole => size in textRoles;
+
+export function useFontSize(size: TextSize | TextRole = 'body'): number {
+  const { zoom, roomy } = useViewport();
+  return zoom * textSize[isRole(size) ? textRoles[size][roomy ? 'roomy' : 'small'] : size];
 }
 
 export function AppText({
@@ -25,8 +31,7 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
-  const { zoom, roomy } = useViewport();
-  const fontSize = textSize[size ?? (roomy ? 'md' : 'sm')] * zoom;
+  const fontSize = useFontSize(size);
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}

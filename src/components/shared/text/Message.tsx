@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
-import { useViewport } from '@/hooks/shared/useViewport';
 import { keepSumsWhole } from '@/services/text/phrases';
-import { LINE_HEIGHT, textSize } from '@/theme';
+import { LINE_HEIGHT } from '@/theme';
 
 import { useAnnouncement } from '../accessibility';
-import { AppText } from './AppText';
+import { AppText, useFontSize } from './AppText';
 
 interface MessageProps {
   text: string;
@@ -26,9 +25,8 @@ export function Message({
   centered = true,
   style,
 }: MessageProps): ReactNode {
-  const { roomy, zoom } = useViewport();
   const live = useAnnouncement([unseen, text].filter(Boolean).join(' '));
-  const minHeight = lines * Math.ceil(textSize[roomy ? 'md' : 'sm'] * zoom * LINE_HEIGHT);
+  const minHeight = lines * Math.ceil(useFontSize() * LINE_HEIGHT);
   return (
     <ScrollView
       alwaysBounceVertical={false}
