@@ -82,7 +82,7 @@ export function LessonScreen({ route }: ScreenProps<keyof typeof ACTIVITIES>): R
           shown={answered}
         />
         {steps !== 'none' && (
-          <StepControls player={player} playLabel={steps === 'asked' ? 'Auto' : 'Play'} />
+          <StepControls player={player} playLabel={steps === 'byHand' ? 'Auto' : 'Play'} />
         )}
       </PictureLayout>
     </Screen>

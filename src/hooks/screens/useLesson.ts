@@ -11,23 +11,23 @@ import {
   withNewPair,
 } from '@/services/activities/lessonVisit';
 import type { NumberPair } from '@/services/numbers/numberPair';
-import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
+import { type LessonId, LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
 import { autoPace, type PlaybackCommand } from '@/services/teaching/playback';
 import type { Answers } from '@/services/text/answerText';
 import { HURRYING_LINE } from '@/services/text/lessonText';
 
-interface Lesson {
+interface Lesson<Id extends LessonId> {
   pair: NumberPair;
-  method: Method;
+  method: Method<Id>;
   line: string;
   answers: Answers;
   player: StepPlayer;
   choosePair: (pair: NumberPair) => void;
-  chooseMethod: (method: Method) => void;
+  chooseMethod: (method: Method<Id>) => void;
   setPicking: (picking: boolean) => void;
 }
 
-export function useLesson(activity: keyof typeof LESSONS): Lesson {
+export function useLesson<Id extends LessonId>(activity: Id): Lesson<Id> {
   const stepMs = useStepMs();
   const { goal, methods } = LESSONS[activity];
   const [visit, setVisit] = useState(OPENING_VISIT);
@@ -52,7 +52,7 @@ export function useLesson(activity: keyof typeof LESSONS): Lesson {
 
   const { send } = player;
   const restart = (next: Method): void =>
-    send(METHODS[next].steps === 'played' ? 'replay' : 'rewind');
+    send(METHODS[next].steps === 'automatic' ? 'replay' : 'rewind');
 
   return {
     pair,

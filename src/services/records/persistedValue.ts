@@ -49,8 +49,8 @@ export function persistValue<T>(
     const stored = salvageText(format, text);
     publish(unwritten.reduce((edited, edit) => edit(edited), stored.value));
     if (stored.damaged && !isCleared()) {
-      // Writing back what was sound makes the notice show only once.
-      unwritten.push((sound) => sound);
+      // Writing back what was valid makes the notice show only once.
+      unwritten.push((valid) => valid);
       onFailure();
     }
   }

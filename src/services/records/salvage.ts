@@ -2,7 +2,7 @@ import { datetimeRegex, z } from 'zod/v3';
 
 import type { StorageKey } from './storage';
 
-/** What was sound in a stored value, and whether anything had to be dropped. */
+/** What was valid in a stored value, and whether anything had to be dropped. */
 export interface Salvage<T> {
   value: T;
   damaged: boolean;
@@ -26,12 +26,12 @@ export function salvageList<T extends { id: string }>(
   schema: z.ZodType<T>
 ): Salvage<T[]> {
   if (!Array.isArray(stored)) return { value: [], damaged: true };
-  const sound = new Map<string, T>();
+  const valid = new Map<string, T>();
   for (const candidate of stored) {
     const { data } = schema.safeParse(candidate);
-    if (data && !sound.has(data.id)) sound.set(data.id, data);
+    if (data && !valid.has(data.id)) valid.set(data.id, data);
   }
-  return { value: [...sound.values()], damaged: sound.size < stored.length };
+  return { value: [...valid.values()], damaged: valid.size < stored.length };
 }
 
 export function salvageText<T>(format: RecordFormat<T>, text: string | null): Salvage<T> {

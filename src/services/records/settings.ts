@@ -27,10 +27,10 @@ export const settingsFormat: RecordFormat<Settings> = {
   salvage: (stored) => {
     const fields = z.record(z.unknown()).safeParse(stored).data ?? {};
     const present = Object.entries(settingsSchema.shape).filter(([name]) => name in fields);
-    const sound = present.filter(([name, schema]) => schema.safeParse(fields[name]).success);
+    const valid = present.filter(([name, schema]) => schema.safeParse(fields[name]).success);
     return {
-      value: { ...DEFAULTS, ...Object.fromEntries(sound.map(([name]) => [name, fields[name]])) },
-      damaged: sound.length === 0 || sound.length < present.length,
+      value: { ...DEFAULTS, ...Object.fromEntries(valid.map(([name]) => [name, fields[name]])) },
+      damaged: valid.length === 0 || valid.length < present.length,
     };
   },
 };

@@ -5,25 +5,27 @@ import { byFactors, byLadder, byMultiples, byPrimes, type Working } from '../tex
 interface MethodPlan {
   name: string;
   /** Whether it plays by itself, waits for Next or Auto, or has no steps. */
-  steps: 'played' | 'asked' | 'none';
+  steps: 'automatic' | 'byHand' | 'none';
   workOut: (a: number, b: number, goal: Goal) => Working;
 }
 
-export type Method = 'multiples' | 'ladder' | 'factors' | 'primes';
-
-export const METHODS: Record<Method, MethodPlan> = {
-  multiples: { name: 'List multiples', steps: 'asked', workOut: byMultiples },
-  factors: { name: 'List factors', steps: 'none', workOut: byFactors },
-  primes: { name: 'Prime factorization', steps: 'played', workOut: byPrimes },
-  ladder: { name: 'Division ladder', steps: 'played', workOut: byLadder },
-};
-
-export interface LessonPlan {
-  goal: Goal;
-  methods: Method[];
+interface MethodsByLesson {
+  lcmLesson: 'multiples' | 'ladder';
+  gcfLesson: 'factors' | 'primes' | 'ladder';
 }
 
-export const LESSONS: Record<'lcmLesson' | 'gcfLesson', LessonPlan> = {
+export type LessonId = keyof MethodsByLesson;
+
+export type Method<Id extends LessonId = LessonId> = MethodsByLesson[Id];
+
+export const METHODS: Record<Method, MethodPlan> = {
+  multiples: { name: 'List multiples', steps: 'byHand', workOut: byMultiples },
+  factors: { name: 'List factors', steps: 'none', workOut: byFactors },
+  primes: { name: 'Prime factorization', steps: 'automatic', workOut: byPrimes },
+  ladder: { name: 'Division ladder', steps: 'automatic', workOut: byLadder },
+};
+
+export const LESSONS: { [Id in LessonId]: { goal: Goal; methods: Method<Id>[] } } = {
   lcmLesson: {
     goal: 'lcm',
     methods: ['multiples', 'ladder'],
