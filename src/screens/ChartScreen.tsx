@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -26,8 +25,7 @@ export function ChartScreen(): ReactNode {
     next,
     split,
   } = useChart();
-  // The dots of a number that opens Factorization fall into place when the child comes back.
-  const inView = useIsFocused();
+
   const sieving = sieveStep !== null;
   const page = { caption, sieving, onNext: next, onSplit: split };
   return (
@@ -56,7 +54,7 @@ export function ChartScreen(): ReactNode {
       >
         <CaptionCard>
           {!enlarged && (
-            <ChartCaption {...page} still={atRest || !inView} onEnlarge={() => setEnlarged(true)} />
+            <ChartCaption {...page} still={atRest} onEnlarge={() => setEnlarged(true)} />
           )}
         </CaptionCard>
       </PictureLayout>

@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Practicing } from '@/components/factorization/Practicing';
 import { Watching } from '@/components/factorization/Watching';
@@ -12,7 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { readFactorable } from '@/services/numbers/parse';
 import { isComposite } from '@/services/numbers/primes';
 import { NOT_SPLITTABLE } from '@/services/text/storyText';
-import { useStore } from '@/store';
+import { useStore } from '@/store/index';
 
 export function FactorizationScreen({
   route,
@@ -35,8 +36,9 @@ function Factorization({ n, onChange }: { n: number; onChange: (n: number) => vo
   const showOnChart = useStore((state) => state.showOnChart);
   const { active, practice, done, actions, start, stop } = usePractice(n, onChange);
 
-  // The chart's card is about this number when the child goes back.
-  useEffect(() => showOnChart(n), [n, showOnChart]);
+  // The chart's card is about the last number here. It is told on leaving, so it draws nothing unseen.
+  const leave = useLatestCallback(() => showOnChart(n));
+  useLayoutEffect(() => leave, [leave]);
 
   return (
     <Screen

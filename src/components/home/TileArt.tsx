@@ -5,7 +5,6 @@ import Svg, { Path } from 'react-native-svg';
 import type { FillTone } from '@/components/shared/grid/gridShapes';
 import { centeredAt, circlePath } from '@/components/shared/shapes/geometry';
 import { PictureText } from '@/components/shared/text/AppText';
-import { isPrime } from '@/services/numbers/primes';
 import type { Activity } from '@/services/records/attempts';
 import { corner, palette } from '@/theme';
 
@@ -36,15 +35,27 @@ const sorting = (tone: 'prime' | 'composite', [first, second, next]: number[]): 
   ],
 });
 
+const onChart = (n: number, tone?: FillTone): Ball => [
+  (n % 10) * 28 + 4,
+  Math.floor(n / 10) * 27 + 13,
+  12.5,
+  n,
+  tone,
+];
+
 const ART: Record<ArtName, Art> = {
   chart: {
-    balls: [1, 2, 3, 4, 11, 12, 13, 14, 21, 22, 23, 24].map((n): Ball => [
-      (n % 10) * 28 - 10,
-      Math.floor(n / 10) * 27 + 13,
-      12.5,
-      n,
-      isPrime(n) ? 'prime' : undefined,
-    ]),
+    balls: [
+      onChart(1),
+      onChart(2, 'prime'),
+      onChart(3, 'prime'),
+      onChart(11, 'prime'),
+      onChart(12),
+      onChart(13, 'prime'),
+      onChart(21),
+      onChart(22),
+      onChart(23, 'prime'),
+    ],
   },
   pickPrimes: sorting('prime', [7, 13, 5]),
   pickComposites: sorting('composite', [12, 45, 9]),
@@ -103,14 +114,14 @@ export function TileArt({ name, height }: { name: ArtName; height: number }): Re
         <PictureText
           key={index}
           style={[
-            centeredAt({ x: x * scale, y: y * scale }, 2 * radius * scale),
             styles.ball,
             {
+              ...centeredAt({ x: x * scale, y: y * scale }, 2 * radius * scale),
               fontSize: radius * scale,
               lineHeight: 2 * radius * scale,
+              color: tone ? palette.onFill : palette.ink,
               backgroundColor: palette[tone ?? (n === 1 ? 'neitherTint' : 'tint')],
             },
-            tone && styles.filled,
           ]}
         >
           {n}
@@ -122,5 +133,4 @@ export function TileArt({ name, height }: { name: ArtName; height: number }): Re
 
 const styles = StyleSheet.create({
   ball: { overflow: 'hidden', borderRadius: corner.round, textAlign: 'center' },
-  filled: { color: palette.onFill },
 });

@@ -71,8 +71,8 @@ export function useChart(): Chart {
     setEnlarged,
     chooseView,
     tap: (n) => {
-      if (opensFactorization(n, view) && !open('Factorization', { n: `${n}` })) return;
-      showOnChart(n);
+      if (opensFactorization(n, view)) open('Factorization', { n: `${n}` });
+      else showOnChart(n);
       setPage(0);
     },
     startSieve: () => goToSieveStep(0),

@@ -1,5 +1,5 @@
-import { isComposite, PRIMES, primesToTry, smallestPrimeFactor } from './primes';
-import { CHART_NUMBERS, LARGEST } from './range';
+import { COMPOSITES, PRIMES, primesToTry, smallestPrimeFactor } from './primes';
+import { LARGEST } from './range';
 
 /** 2, 3, 5 and 7 cross out their multiples, and then 11 finds that nothing is left for it. */
 const SIEVE_PRIMES = PRIMES.slice(0, primesToTry(LARGEST).length + 1);
@@ -10,14 +10,19 @@ export const LAST_SIEVE_STEP = 2 * SIEVE_PRIMES.length + 1;
 /** The primes that have crossed out their multiples by this step. */
 export const primesSieved = (step: number): number[] => SIEVE_PRIMES.slice(0, Math.trunc(step / 2));
 
+/** The step that crosses out each composite: the second of its smallest prime's two. */
+const CROSSED_AT = new Map(
+  COMPOSITES.map((n) => [n, 2 * (PRIMES.indexOf(smallestPrimeFactor(n)) + 1)])
+);
+
 export const isCrossedOut = (n: number, step: number): boolean =>
-  isComposite(n) && primesSieved(step).includes(smallestPrimeFactor(n));
+  step >= (CROSSED_AT.get(n) ?? Infinity);
 
 export const crossedOut = (step: number): number[] =>
-  CHART_NUMBERS.filter((n) => isCrossedOut(n, step));
+  COMPOSITES.filter((n) => isCrossedOut(n, step));
 
 export const newlyCrossedOut = (step: number): number[] =>
-  crossedOut(step).filter((n) => !isCrossedOut(n, step - 1));
+  COMPOSITES.filter((n) => CROSSED_AT.get(n) === step);
 
 export const keptPrimes = (step: number): readonly number[] =>
   step === LAST_SIEVE_STEP ? PRIMES : SIEVE_PRIMES.slice(0, Math.ceil(step / 2));

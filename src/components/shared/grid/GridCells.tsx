@@ -92,20 +92,22 @@ export function GridCells(props: GridCellsProps): ReactNode {
  */
 function GridCell(props: GridCellProps): ReactNode {
   const { n, idPrefix, label, disabled, tabStop, style, onActivate, onTouch } = props;
-  const activation = !disabled && {
-    onClick: (event: GestureResponderEvent) => {
-      event.stopPropagation();
-      onActivate(n, event);
-    },
-    onAccessibilityTap: () => onActivate(n),
-  };
+  const activation = disabled
+    ? { 'aria-disabled': true }
+    : {
+        onClick: (event: GestureResponderEvent) => {
+          event.stopPropagation();
+          onActivate(n, event);
+        },
+        onAccessibilityTap: () => onActivate(n),
+      };
   return (
     <View
       accessible
       role="button"
       testID={`${idPrefix}-${n}`}
       aria-label={label}
-      aria-disabled={disabled || undefined}
+
       tabIndex={tabStop ? 0 : -1}
       onTouchStart={() => onTouch(disabled ? null : n)}
       {...activation}
