@@ -39,6 +39,37 @@ function countRounds() {
   };
 }
 
+/** Runs in the page. Throws when a write loses a pair or an attempt that nobody chose to lose. */
+function watchLosses() {
+  let chosen;
+  addEventListener(
+    'click',
+    ({ target }) => (chosen = target.closest('button')?.dataset.testid),
+    true
+  );
+  const read = (key) => JSON.parse(localStorage.getItem(key)) ?? [];
+  const countIn = (attempts, wanted) =>
+    attempts.find(({ activity }) => activity === wanted)?.serial ?? 0;
+  for (const method of ['setItem', 'removeItem']) {
+    const write = Storage.prototype[method];
+    Storage.prototype[method] = function (...args) {
+      const [pairs, attempts] = [read('pairs'), read('attempts')];
+      write.apply(this, args);
+      const [pairsLeft, attemptsLeft] = [read('pairs'), read('attempts')];
+      const lost = [
+        ...pairs.filter(
+          ({ id, a, b }) =>
+            chosen !== `delete-${a}-${b}` && !pairsLeft.some((left) => left.id === id)
+        ),
+        ...attempts.filter(
+          ({ activity, serial }) => chosen !== 'confirm' && serial > countIn(attemptsLeft, activity)
+        ),
+      ];
+      if (lost.length > 0) reportError(new Error(`Lost after ${chosen}: ${JSON.stringify(lost)}`));
+    };
+  }
+}
+
 /** Runs in the page: the screen's name, and each control that a finger could reach. */
 function look() {
   const controls = [
@@ -95,21 +126,26 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
     else if (has('sieve') || has('sieve-next')) await child.hold(control(/^sieve/), 0);
     else if (has('your-turn')) await child.hold(control(/^your-turn$/), 0);
     else if (has('key-2')) await child.hold(control(/^key-(2|3|prime)$/), 0);
-    else if (has('cell-1')) await child.hold(control(/^(cell-|view-composites)/), 0);
+    else if (has('cell-1')) await child.hold(control(/^(cell-|view-composites|split-it)/), 0);
     else if (has('node-composite')) await child.el('node-composite').last().press('Enter');
     else await child.drag(...move());
   }
 
+  async function turnWithDialog() {
+    if (!has('close'))
+      await child.burst(control(/^(pick-[ab]|big-dots|home-privacy|clear-progress)$/), 1, 0);
+    const dialogs = await page.getByRole('dialog').count();
+    const { width, height } = page.viewportSize();
+    await page.setViewportSize({ width: height, height: width });
+    await child.frames();
+    if (dialogs === 0) return;
+    met.add('a turned dialog');
+    await expect(child.el('close')).toBeInViewport();
+  }
+
   const MOVES = [
     [34, tap],
-    [
-      4,
-      async () => {
-        const point = control();
-        for (let taps = 0; taps < 3; taps++) await child.hold(point, 0);
-      },
-    ],
-    [4, () => child.burst(control(), 2, pick([40, 150]))],
+    [8, () => child.burst(control(), pick([2, 3]), pick([40, 280, 600]))],
     [3, () => child.hold(anywhere(), 0)],
     [26, makeHeadway],
     [8, () => child.carry([move()], 2).then(() => child.lift())],
@@ -119,6 +155,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
     [2, () => child.hold(control(/^back$/), 0)],
     [2, () => page.evaluate(() => location.search && history.back())],
     [2, () => page.setViewportSize(pick(Object.values(SIZES)))],
+    [2, turnWithDialog],
     [
       2,
       async () => {
@@ -143,6 +180,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   }
 
   await page.addInitScript(countRounds);
+  await page.addInitScript(watchLosses);
   await page.addInitScript(forbidSwipingAway);
   await page.addInitScript(`Math.random = (${seeded})(${SEED})`);
   await child.launch({ pairs: [pair(4, 6), pair(7, 21)] });
@@ -167,6 +205,8 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
         heap.push({ done, loadedAt, bytes: await heldBytes(child.cdp) });
       }
     }
+    // Half of the actions come as part of a burst.
+    if (random() < 0.5) await child.pause();
     const tiles = controls.filter(({ id }) => /^home-(?!privacy)/.test(id));
     // Taking Home's tiles in turn lets even a short run meet each activity.
     if (tiles.length > 0 && random() < 0.8)
@@ -185,7 +225,16 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
   if (ACTIONS >= 2000) expect(visited.size, 'screens reached').toBe(10);
   if (LONG_RUN) {
     expect([...met]).toEqual(
-      expect.arrayContaining(['next-pair', 'sieve-next', 'undo', 'next-number'])
+      expect.arrayContaining([
+        'next-pair',
+        'sieve-next',
+        'undo',
+        'next-number',
+        'big-dots',
+        'split-it',
+        'undo-delete',
+        'a turned dialog',
+      ])
     );
     console.table(heap, ['done', 'bytes']);
     expect(heap.at(-1).loadedAt, 'no reload hid a leak').toBe(heap[0].loadedAt);
