@@ -25,5 +25,8 @@ export default defineConfig({
     { name: 'bench', testMatch: '*.bench.ts', timeout: 30 * 60_000, use: { screenshot: 'off' } },
     { name: 'screenshots', testMatch: '*.shots.ts', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: { command: `sirv dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },
+  webServer: {
+    command: `sirv dist --host 127.0.0.1 --port ${PORT} --maxage 3600 --quiet`,
+    port: PORT,
+  },
 });

@@ -16,11 +16,14 @@ test('multiples grow one at a tap, and a new number starts afresh', async ({ chi
   expect(await child.values('chip-plain')).toEqual([12, 7]);
 });
 
-test('Auto lists 99 and 100 up to 9900, and keeps it in view', async ({ child }) => {
+test('Auto lists 99 and 100 up to 9900, and keeps it in view', async ({ child, page }) => {
+  await page.clock.install();
+  await child.restart();
   await child.tap('home-lcmLesson');
   await child.choose(99, 100);
   await child.tap('play-pause');
-  await expect(child.el('answer-lcm')).toHaveText('LCM = 9900', { timeout: 60_000 });
+  await page.clock.runFor(15_000);
+  await expect(child.el('answer-lcm')).toHaveText('LCM = 9900');
   await expect(child.el('chip-plain')).toHaveCount(197);
   for (const ringed of await child.el('chip-answer').all())
     await expect(ringed).toBeInViewport({ ratio: 0.9 });

@@ -114,8 +114,12 @@ test.describe('three quick taps on each control do what the rule says', () => {
       await page.emulateMedia({ reducedMotion: 'reduce' });
       // The same round each time, and steps that wait to be asked.
       await page.addInitScript(`Math.random = (${seeded})(3); setInterval = () => 0;`);
+      await page.addInitScript((stored) => {
+        for (const [key, value] of Object.entries(stored))
+          localStorage[key] = JSON.stringify(value);
+      }, STORED);
       const start = async (id) => {
-        await child.launch(STORED);
+        await page.goto('/');
         await reach(child);
         if (!id) return;
         await child.el(id).last().scrollIntoViewIfNeeded();

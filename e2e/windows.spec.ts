@@ -1,5 +1,4 @@
-import { enlargeText } from './support/largeText';
-import { expect, SIZES, test } from './support/test';
+import { expect, SIZES, STILL, test } from './support/test';
 import { TOUR } from './support/tour';
 
 /** Runs in the page: what a child needs at this moment that cannot be seen whole. */
@@ -29,12 +28,9 @@ const ACTIVITIES = Object.entries(TOUR).filter(([part]) => !['home', 'records'].
 for (const viewport of [short, smallWide, phoneWide, tabletWide, classroom, phone]) {
   const largeText = viewport === phone;
   test.describe(`${viewport.width}×${viewport.height}${largeText ? ' with 200% text' : ''}`, () => {
-    test.use({ viewport });
+    test.use({ ...STILL, viewport, textScale: largeText ? 2 : 1 });
     for (const [part, walk] of ACTIVITIES) {
       test(`${part} is finished with nothing needed out of view`, async ({ child, page }) => {
-        await page.emulateMedia({ reducedMotion: 'reduce' });
-        if (largeText) await page.addInitScript(enlargeText);
-        await child.restart();
         await walk(child, (name) =>
           expect.poll(() => page.evaluate(outOfView), { message: name }).toEqual([])
         );

@@ -1,29 +1,31 @@
 import { expect, test as base } from '@playwright/test';
 
 import { Child } from './child';
+import { enlargeText } from './largeText';
 
 /** Every test fails on a page error, and on any request that leaves the app's own address. */
 export const test = base.extend({
+  textScale: [1, { option: true }],
   child: [
-    async ({ page, context, baseURL }, use) => {
+    async ({ page, context, baseURL, textScale }, use) => {
       const faults = [];
       page.on('pageerror', (error) => faults.push(`page error: ${error.stack}`));
       page.on('websocket', (socket) => faults.push(`socket: ${socket.url()}`));
-      await context.route(
-        (url) => url.origin !== baseURL,
-        (route) => {
-          faults.push(`request: ${route.request().url()}`);
-          return route.abort();
-        }
-      );
+      // Routing requests would turn off the cache. The launch options keep other hosts out of reach.
+      context.on('request', (request) => {
+        if (new URL(request.url()).origin !== baseURL) faults.push(`request: ${request.url()}`);
+      });
+      if (textScale !== 1) await page.addInitScript(enlargeText, textScale);
       const child = await Child.on(page);
-      await child.launch();
+      await child.restart();
       await use(child);
       expect(faults).toEqual([]);
     },
     { auto: true },
   ],
 });
+
+export const STILL = { contextOptions: { reducedMotion: 'reduce' } };
 
 export const SIZES = {
   short: { width: 320, height: 496 },
