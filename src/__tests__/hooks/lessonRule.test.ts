@@ -2,6 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import { useLesson } from '@/hooks/screens/useLesson';
+import { OPENING_VISIT, pairCounts, withAnswerShown } from '@/services/activities/lessonVisit';
 import { LESSONS } from '@/services/teaching/lessons';
 
 import { resetPhone, setAppState, stored } from '../support/app';
@@ -93,4 +94,8 @@ test('a lesson saves just the pairs that the child reached, read or left on, onc
     { seed: 17, numRuns: 300 }
   );
   expect([...counts]).toEqual(expect.arrayContaining([0, 1, 2, 3]));
+});
+
+test('the opening pair never counts untouched, however long its answer stands', () => {
+  expect(pairCounts(withAnswerShown(OPENING_VISIT), 60_000, true)).toBe(false);
 });

@@ -252,6 +252,11 @@ describe('Your turn', () => {
     expect(text('so-far')).toBe('72 = 6 × 4 × 3');
   });
 
+  test('a miss is work too, so Your turn goes back to its tab', async () => {
+    await press('key-5', 'watch', 'tab-division', 'your-turn');
+    expect(values('node-open')).toEqual([72]);
+  });
+
   test('the ending leads to another way or a harder number, which the chart then shows', async () => {
     await keys(8, 2, 2, 3);
     await press('another-way');

@@ -176,6 +176,36 @@ describe('writes', () => {
     expect(storage.peek('attempts')).toHaveLength(1);
   });
 
+  test('a slow write cannot land after a quick one', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    storage.writeDelays = [30];
+    const slow = app().saveAttempt(played());
+    await writesToEnd();
+    await Promise.all([slow, app().saveAttempt(played())]);
+    expect(storage.peek('attempts')).toHaveLength(2);
+  });
+
+  test('an attempt just after a clearing is kept, and a second clearing is not lost in the first', async () => {
+    const storage = memoryStorage(released);
+    const app = await launch(storage);
+    const clearAndPlay = () => Promise.all([app().clearAttempts(), app().saveAttempt(played())]);
+    await clearAndPlay();
+    expect(storage.peek('attempts')).toHaveLength(1);
+    storage.writeDelays = [30];
+    void clearAndPlay();
+    await writesToEnd();
+    await app().clearAttempts();
+    expect(storage.peek('attempts')).toBeNull();
+  });
+
+  test('damage in what has been cleared brings no notice', async () => {
+    const app = buildStore(memoryStorage({ attempts: '[{' }), newId).getState;
+    await app().clearAttempts();
+    await app().load();
+    expect(app().loadFailed).toBe(false);
+  });
+
   test('a slow write and its retry cannot overtake a later one', async () => {
     const storage = memoryStorage();
     const app = await launch(storage);
@@ -203,6 +233,24 @@ describe('two browser tabs', () => {
       expect(app().pairs.map(({ b }) => b)).toEqual([6, 7]);
       expect(app().settings).toEqual(settings({ holdMs: 1500, soundOn: false }));
     }
+  });
+
+  test('notice a clearing that puts storage back as it was at launch', async () => {
+    const storage = memoryStorage();
+    const [first, second] = [await launch(storage), await launch(storage)];
+    await first().saveAttempt(played());
+    await second().clearAttempts();
+    await first().saveAttempt(played());
+    expect(storage.peek('attempts')).toHaveLength(1);
+  });
+
+  test('replace only the key that the other has changed', async () => {
+    const storage = memoryStorage(released);
+    const [first, second] = [await launch(storage), await launch(storage)];
+    const { pairs } = first();
+    await second().clearAttempts();
+    await first().load();
+    expect([first().attempts, first().pairs === pairs]).toEqual([[], true]);
   });
 
   test('do not bring back what the other cleared or deleted, or save one pair twice', async () => {
