@@ -53,13 +53,15 @@ export function TreeCell({ id, value, look, radius, frame, control }: TreeCellPr
       <Disc value={value} radius={radius} look={look} />
     </View>
   );
+  // Made apart from the control, so that a cell without one is not drawn again at each key.
+  const picture = (
+    <View testID={testID} {...imageProps(label)}>
+      {face}
+    </View>
+  );
   return (
     <Travel id={id} box={box} frame={frame}>
-      {control?.({ id, value, look, radius, box, testID, label, children: face }) ?? (
-        <View testID={testID} {...imageProps(label)}>
-          {face}
-        </View>
-      )}
+      {control?.({ id, value, look, radius, box, testID, label, children: face }) ?? picture}
     </Travel>
   );
 }
