@@ -59,7 +59,7 @@ export function factorTree(n: number, opened = Infinity, id = 0): FactorNode {
   };
 }
 
-export const hasSplit = (cell: FactorNode): cell is ParentNode => cell.expanded;
+const hasSplit = (cell: FactorNode): cell is ParentNode => cell.expanded;
 
 /** The cells in view, oldest first. */
 export function cellsOf(tree: FactorNode): FactorNode[] {

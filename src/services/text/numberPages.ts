@@ -58,7 +58,7 @@ function compositePages(n: number): Page[] {
   ];
 }
 
-export const tryRows = (rows: number): string => `Try ${rows}\u00a0rows`;
+const tryRows = (rows: number): string => `Try ${rows}\u00a0rows`;
 
 /** A page for each count of rows from 2 to `last`, all of which fail. */
 export function failingPages(count: number, last: number, thenNext: string): Page[] {

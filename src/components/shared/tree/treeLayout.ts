@@ -30,7 +30,7 @@ export const leastTreeHeight = (splits: number): number =>
   Math.ceil(SMALLEST_RADIUS * (MARGIN + splits * TIGHTEST_ROW));
 
 /** The radius at which a tree `span` gaps wide and `levels` rows deep fits its room. */
-export function cellRadius(span: number, levels: number, room: Size, largest: number): number {
+function cellRadius(span: number, levels: number, room: Size, largest: number): number {
   const byWidth = room.width / (MARGIN + span * TIGHTEST_GAP);
   const byHeight = room.height / (MARGIN + levels * USUAL_ROW);
   return Math.max(SMALLEST_RADIUS, Math.min(largest, byWidth, byHeight));
@@ -58,7 +58,7 @@ function arrange({ id, children }: FactorNode, splits: number): Spot[] {
 }
 
 /** Each cell's centre, by id, for the tree's first `splits` splits, planned ones included. */
-export function layOutTree(tree: FactorNode, splits: number, room: Size, radius: number): Point[] {
+function layOutTree(tree: FactorNode, splits: number, room: Size, radius: number): Point[] {
   const spots = arrange(tree, splits).sort((a, b) => a.id - b.id);
   const columns = spots.map(({ column }) => column);
   const [first, last] = [Math.min(...columns), Math.max(...columns)];
