@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
 
+import { Drawing } from '@/components/shared/shapes/Drawing';
 import { usePrevious } from '@/hooks/shared/usePrevious';
 import { useViewport } from '@/hooks/shared/useViewport';
 import type { Ladder } from '@/services/numbers/ladder';
@@ -117,6 +119,7 @@ interface BracketProps {
 }
 
 function Bracket({ divisor, testID, fresh, row, columns }: BracketProps): ReactNode {
+  const width = (COLUMN * columns + 0.25) * row;
   return (
     <Appear animate={fresh} drop={0} style={styles.part}>
       <View style={{ width: row }}>
@@ -130,7 +133,16 @@ function Bracket({ divisor, testID, fresh, row, columns }: BracketProps): ReactN
           />
         )}
       </View>
-      <View style={[styles.stroke, { width: (COLUMN * columns + 0.25) * row, height: row }]} />
+      <View style={{ width, height: row }}>
+        <Drawing width={width} height={row}>
+          <Path
+            d={`M1 0V${row - 1}H${width}`}
+            fill="none"
+            stroke={palette.neither}
+            strokeWidth={2}
+          />
+        </Drawing>
+      </View>
     </Appear>
   );
 }
@@ -138,6 +150,6 @@ function Bracket({ divisor, testID, fresh, row, columns }: BracketProps): ReactN
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0 },
   part: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row', alignItems: 'center' },
-  stroke: { borderLeftWidth: 2, borderBottomWidth: 2, borderColor: palette.ink },
+
   value: { textAlign: 'right' },
 });
