@@ -112,14 +112,16 @@ test.describe('three quick taps on each control do what the rule says', () => {
     test(state, async ({ child, page }) => {
       test.slow();
       await page.emulateMedia({ reducedMotion: 'reduce' });
-      // The same round each time, and steps that wait to be asked.
-      await page.addInitScript(`Math.random = (${seeded})(3); setInterval = () => 0;`);
+      // Steps wait to be asked.
+      await page.addInitScript('setInterval = () => 0;');
       await page.addInitScript((stored) => {
         for (const [key, value] of Object.entries(stored))
           localStorage[key] = JSON.stringify(value);
       }, STORED);
       const start = async (id) => {
-        await page.goto('/');
+        await child.restart();
+        // The same round each time, however many random numbers the launch drew.
+        await page.evaluate(`void (Math.random = (${seeded})(3))`);
         await reach(child);
         if (!id) return;
         await child.el(id).last().scrollIntoViewIfNeeded();

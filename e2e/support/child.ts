@@ -49,6 +49,8 @@ export class Child {
   async restart() {
     await this.page.goto('/');
     await this.el('home-chart').waitFor();
+    // The navigator names its first history entry with Math.random, which some tests seed.
+    await this.page.waitForFunction(() => history.state);
   }
 
   stored(key) {
