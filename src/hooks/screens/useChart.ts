@@ -31,6 +31,11 @@ interface Chart {
 
 const storedView = (): ChartView => useStore.getState().settings.lastChartView;
 
+function pagesFor(view: ChartView, sieveStep: number | null, tapped: number | null): Caption[] {
+  if (sieveStep !== null) return [sieveCaption(sieveStep, tapped)];
+  return tapped ? tapCaptions(tapped, view) : viewCaptions(view);
+}
+
 export function useChart(): Chart {
   const { open } = useAppNavigation();
   // Read once, so that another browser tab cannot change the view in front of the child.
@@ -55,7 +60,7 @@ export function useChart(): Chart {
     setView(lastChartView);
     if (lastChartView !== storedView()) void changeSettings({ lastChartView });
   });
-  const pages = tapped ? tapCaptions(tapped, view) : viewCaptions(view);
+  const pages = pagesFor(view, sieveStep, tapped);
   const split = (n: number): void => {
     if (!open('Factorization', { n: `${n}` })) return;
     chooseView('composites');
@@ -65,7 +70,7 @@ export function useChart(): Chart {
   return {
     view,
     sieveStep,
-    caption: sieveStep === null ? pages[page % pages.length] : sieveCaption(sieveStep, tapped),
+    caption: pages[page % pages.length],
     atRest: tapped === null && page === 0,
     enlarged,
     setEnlarged,
