@@ -1,8 +1,6 @@
 import { seeded } from './support/maths';
-import { attempts, pair, settings } from './support/samples';
+import { attempts, settings, THREE_PAIRS } from './support/samples';
 import { expect, test } from './support/test';
-
-const THREE_PAIRS = [pair(20, 30), pair(4, 6), pair(8, 12)];
 
 test.describe('three quick taps on each control do what the rule says', () => {
   const STORED = {

@@ -1,7 +1,5 @@
-import { attempts, pair } from './support/samples';
+import { attempts, THREE_PAIRS } from './support/samples';
 import { expect, SIZES, test } from './support/test';
-
-const THREE_PAIRS = [pair(20, 30), pair(4, 6), pair(8, 12)];
 
 for (const apartMs of [80, 400]) {
   test.describe(`two taps ${apartMs} ms apart`, () => {

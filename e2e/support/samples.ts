@@ -29,3 +29,5 @@ export const pair = (a, b, label = null) => ({
   createdAt: '2026-09-01T09:00:00.000Z',
   updatedAt: '2026-09-01T09:00:00.000Z',
 });
+
+export const THREE_PAIRS = [pair(20, 30), pair(4, 6), pair(8, 12)];

@@ -6,14 +6,14 @@ import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/shared/useViewport';
 import { gcf } from '@/services/numbers/ladder';
 import { listMultiples, rowBehind } from '@/services/numbers/multiples';
-import type { NumberPair } from '@/services/numbers/numberPair';
 import { factorsOf } from '@/services/numbers/primes';
 import { countFrom } from '@/services/numbers/range';
 import { sharedFactors } from '@/services/text/lessonText';
 import { palette, space } from '@/theme';
 
-import { CHIPS_ACROSS, chipSize, linesOf } from './chipLayout';
+import { CHIPS_ACROSS, chipSize, linesOf, longestOf } from './chipLayout';
 import { NumberChip } from './NumberChip';
+import type { PictureProps } from './pictureProps';
 
 function TitledList({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
@@ -64,15 +64,7 @@ function GrowingRow({ base, count, met, chip, testID }: GrowingRowProps): ReactN
 }
 
 /** The chips are sized for the finished rows, so that none changes as the rows grow. */
-export function MultipleRows({
-  pair,
-  step,
-  room,
-}: {
-  pair: NumberPair;
-  step: number;
-  room: Size;
-}): ReactNode {
+export function MultipleRows({ pair, step, room }: PictureProps): ReactNode {
   const { zoom } = useViewport();
   const rows = listMultiples(...pair, step);
   const met = rowBehind(rows) === null;
@@ -94,7 +86,7 @@ export function MultipleRows({
   );
 }
 
-export function FactorLists({ pair, room }: { pair: NumberPair; room: Size }): ReactNode {
+export function FactorLists({ pair, room }: PictureProps): ReactNode {
   const { zoom } = useViewport();
   const shared = sharedFactors(...pair);
   const greatest = gcf(...pair);
@@ -128,7 +120,7 @@ export function FactorLists({ pair, room }: { pair: NumberPair; room: Size }): R
 
 /** Of the longer list, with a point to spare for rounding. */
 const widthOf = (lists: number[][], chip: Size, room: Size): number =>
-  Math.min(room.width, Math.max(...lists.map(({ length }) => length)) * chip.width + 1);
+  Math.min(room.width, longestOf(lists) * chip.width + 1);
 
 const styles = StyleSheet.create({
   lists: { flexGrow: 1, minWidth: '42%', justifyContent: 'space-evenly' },

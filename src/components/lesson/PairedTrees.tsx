@@ -18,18 +18,13 @@ import { growingSteps } from '@/services/text/lessonText';
 import { palette } from '@/theme';
 
 import { Pairing, PAIRING_HEIGHT } from './Pairing';
-
-interface PairedTreesProps {
-  pair: NumberPair;
-  step: number;
-  room: Size;
-}
+import type { PictureProps } from './pictureProps';
 
 export const leastPairedHeight = (pair: NumberPair): number =>
   leastTreeHeight(Math.max(2, growingSteps(...pair))) + PAIRING_HEIGHT.small;
 
 /** Both trees and, once they are grown, their primes lined up so that each pair can be looped. */
-export function PairedTrees({ pair, step, room }: PairedTreesProps): ReactNode {
+export function PairedTrees({ pair, step, room }: PictureProps): ReactNode {
   const { zoom, roomy } = useViewport();
   const grown = growingSteps(...pair);
   return (

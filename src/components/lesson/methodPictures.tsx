@@ -1,7 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import { DivisionLadder, leastLadderHeight } from '@/components/shared/ladder/DivisionLadder';
-import type { Size } from '@/components/shared/shapes/geometry';
 import { ladderOf } from '@/services/numbers/ladder';
 import type { NumberPair } from '@/services/numbers/numberPair';
 import { factorsOf } from '@/services/numbers/primes';
@@ -11,12 +10,7 @@ import { noteOnRung } from '@/services/text/lessonText';
 import { leastListsHeight, linesOf } from './chipLayout';
 import { FactorLists, MultipleRows } from './NumberLists';
 import { leastPairedHeight, PairedTrees } from './PairedTrees';
-
-interface PictureProps {
-  pair: NumberPair;
-  step: number;
-  room: Size;
-}
+import type { PictureProps } from './pictureProps';
 
 interface MethodPicture {
   Picture: ComponentType<PictureProps>;

@@ -98,7 +98,7 @@ export function explainPower(n: number): string | undefined {
 export const writePowers = (n: number): string => writeProduct(powersOf(n).map(writePower));
 
 export function writeFactorization(n: number): string {
-  return isPrime(n) ? `${n} is prime` : `${n} = ${writePowers(n)}`;
+  return isPrime(n) ? writeKind(n) : `${n} = ${writePowers(n)}`;
 }
 
 function speakPower({ prime, exponent }: Power): string {

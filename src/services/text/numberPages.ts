@@ -110,7 +110,7 @@ function primePages(n: number): Page[] {
     {
       dots,
       text: `One row works, so 1 and ${n} are factors. A prime has no others. Let’s check!`,
-      next: 'Try 2\u00a0rows',
+      next: tryRows(2),
     },
     ...tryingPages(n),
     {
