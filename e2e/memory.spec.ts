@@ -12,13 +12,13 @@ const VISITS = [
 
 const ROUNDS = 4;
 
-/** A round's attempts and gestures keep about 6,000. A forgotten listener or timer doubles that. */
+/** A round's attempts and gestures keep about 7,500. A forgotten listener or timer adds more. */
 const MOST_BYTES_A_ROUND = 10_000;
 
 test('screens that have been left are let go', async ({ child }) => {
   async function heldAfterVisits() {
     for (let round = 0; round < ROUNDS; round++) await child.tap(...VISITS.flat());
-    return heldBytes(child.cdp);
+    return heldBytes(child);
   }
   const warm = await heldAfterVisits();
   expect(((await heldAfterVisits()) - warm) / ROUNDS).toBeLessThan(MOST_BYTES_A_ROUND);

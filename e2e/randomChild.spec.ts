@@ -202,7 +202,7 @@ test(`a random child, ${ACTIONS} actions from seed ${SEED}`, async ({ child, pag
       await expect(expectEveryRoundStoredOnce).toPass({ timeout: 2000 });
       if (LONG_RUN && done > ACTIONS * 0.6 && done > (heap.at(-1)?.done ?? 0) + ACTIONS / 25) {
         const loadedAt = await page.evaluate(() => performance.timeOrigin);
-        heap.push({ done, loadedAt, bytes: await heldBytes(child.cdp) });
+        heap.push({ done, loadedAt, bytes: await heldBytes(child) });
       }
     }
     // Half of the actions come as part of a burst.

@@ -2,7 +2,11 @@
 const NOT_DATA = ['code', 'native', 'hidden', 'synthetic', 'object shape'];
 
 /** The bytes of JavaScript data that the page still holds after a garbage collection. */
-export async function heldBytes(cdp) {
+export async function heldBytes({ page, cdp }) {
+  // The app's last job after a paint still holds the screen that was just left.
+  await page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestIdleCallback(done)))
+  );
   const chunks = [];
   const gather = ({ chunk }) => chunks.push(chunk);
   cdp.on('HeapProfiler.addHeapSnapshotChunk', gather);
