@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { readFactorable } from '@/services/numbers/parse';
 import { isComposite } from '@/services/numbers/primes';
 import { NOT_SPLITTABLE } from '@/services/text/storyText';
-import { useStore } from '@/store/index';
+import { useStore } from '@/store';
 
 export function FactorizationScreen({
   route,

@@ -15,7 +15,7 @@ import { CHART_NUMBERS } from '@/services/numbers/range';
 import { LESSONS, type Method, METHODS } from '@/services/teaching/lessons';
 import { writeCheck } from '@/services/text/answerText';
 import { ACTIVITY_TITLES } from '@/services/text/titles';
-import { useStore } from '@/store/index';
+import { useStore } from '@/store';
 
 const ACTIVITIES = { LcmLesson: 'lcmLesson', GcfLesson: 'gcfLesson' } as const;
 

@@ -5,7 +5,6 @@ export const palette = {
   tint: '#DBEAFE',
   wash: '#E8F1FD',
   line: '#BFD3EE',
-
   scrim: 'rgba(15, 23, 42, 0.6)',
 
   ink: '#1E293B',
@@ -19,7 +18,6 @@ export const palette = {
   primeGlow: '#BBF7D0',
   composite: '#6D28D9',
   compositeTint: '#EDE9FE',
-
   crossedOut: '#A78BFA',
   neither: '#5F6672',
   neitherTint: '#C5C8CE',

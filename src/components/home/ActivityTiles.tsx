@@ -33,7 +33,6 @@ export function ActivityTiles({ onOpen }: { onOpen: (route: RouteName) => void }
         <Tappable
           key={name}
           testID={`home-${name}`}
-
           onPress={() => onOpen(route)}
           style={[styles.tile, { gap, minWidth: tileWidth }, name === 'chart' && styles.first]}
         >

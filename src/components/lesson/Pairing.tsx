@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-
   column: { gap: 2 },
   loop: { padding: 1, borderWidth: 2, borderRadius: corner.round, borderColor: 'transparent' },
   looped: { borderColor: palette.accent, backgroundColor: palette.tint },

@@ -1,5 +1,4 @@
-import type { Goal } from '@/services/text/answerText';
-
+import type { Goal } from '../text/answerText';
 import { byFactors, byLadder, byMultiples, byPrimes, type Working } from '../text/lessonText';
 
 interface MethodPlan {

@@ -1,7 +1,6 @@
-import { gcf, lcm } from '@/services/numbers/ladder';
-import type { NumberPair } from '@/services/numbers/numberPair';
-
+import { gcf, lcm } from '../numbers/ladder';
 import { writeProduct } from '../numbers/notation';
+import type { NumberPair } from '../numbers/numberPair';
 import { productOf } from '../numbers/primes';
 import { writeList } from './phrases';
 

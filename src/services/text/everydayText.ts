@@ -1,6 +1,5 @@
-import { gcf, lcm } from '@/services/numbers/ladder';
-import type { NumberPair } from '@/services/numbers/numberPair';
-
+import { gcf, lcm } from '../numbers/ladder';
+import type { NumberPair } from '../numbers/numberPair';
 import type { Goal } from './answerText';
 
 /** What an LCM or a GCF is for, told with the child's own numbers. */

@@ -107,7 +107,6 @@ function GridCell(props: GridCellProps): ReactNode {
       role="button"
       testID={`${idPrefix}-${n}`}
       aria-label={label}
-
       tabIndex={tabStop ? 0 : -1}
       onTouchStart={() => onTouch(disabled ? null : n)}
       {...activation}

@@ -150,6 +150,5 @@ function Bracket({ divisor, testID, fresh, row, columns }: BracketProps): ReactN
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0 },
   part: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row', alignItems: 'center' },
-
   value: { textAlign: 'right' },
 });

@@ -72,6 +72,5 @@ export function AnswerLines({ answers, checks, shown, rules }: AnswerLinesProps)
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', backgroundColor: palette.tint },
-
   awaited: { opacity: 0 },
 });

@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
   note: {
     position: 'absolute',
     right: 0,
-
     paddingLeft: space.xs,
     justifyContent: 'center',
     pointerEvents: 'none',
