@@ -72,6 +72,19 @@ describe('the card under the chart', () => {
     expect(labels('dots')).toEqual(['2 rows of 6 and 1 left over']);
   });
 
+  test.each([[[]], [['cell-13']], [['cell-1']], [['view-composites']], [['view-mult5']]])(
+    'after %j, a page in the dialog that asks for a tap has a way back to the chart',
+    async (presses) => {
+      await press(...presses, 'big-dots');
+      while (!/tap a/i.test(text('message'))) {
+        expect(screen.queryByTestId('back-to-chart')).toBeNull();
+        await press('next-pair');
+      }
+      await press('back-to-chart');
+      expect(screen.queryByTestId('dots-dialog')).toBeNull();
+    }
+  );
+
   test('counts a multiple’s columns', async () => {
     await press('view-mult3', 'cell-13');
     expect(texts('column-count')).toEqual(['3', '6', '9', '12']);

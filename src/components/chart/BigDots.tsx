@@ -11,7 +11,7 @@ import { sentencePerLine } from '@/services/text/phrases';
 import { space } from '@/theme';
 
 import { Dots } from './Dots';
-import { NextPageButton, type PageProps, SplitButton } from './PageButtons';
+import { BackToChartButton, NextPageButton, type PageProps, SplitButton } from './PageButtons';
 import { SUBJECT_COLORS } from './subjectColors';
 
 /** The card's page in the dialog, with its dots as large as the window allows. */
@@ -40,6 +40,7 @@ export function BigDots({ onClose, ...page }: PageProps & { onClose: () => void 
           <View style={[styles.row, { gap }]}>
             <SplitButton {...page} style={button} />
             <NextPageButton {...page} style={button} />
+            <BackToChartButton {...page} onClose={onClose} style={button} />
           </View>
         </View>
       </View>

@@ -37,20 +37,40 @@ export function NextPageButton({
   );
 }
 
+const isLastPage = ({ next = AGAIN }: Caption): boolean => next === AGAIN;
+
 /** It is the main button once the number has no new page to show. */
-export function SplitButton({
-  caption: { dots, next = AGAIN },
-  onSplit,
-  style,
-}: PageButtonProps): ReactNode {
+export function SplitButton({ caption, onSplit, style }: PageButtonProps): ReactNode {
   return (
     onSplit && (
       <Button
         testID="split-it"
-        label={`Split ${dots.count}`}
-        look={next === AGAIN ? 'main' : 'quiet'}
+        label={`Split ${caption.dots.count}`}
+        look={isLastPage(caption) ? 'main' : 'quiet'}
         compact
         onPress={onSplit}
+        style={style}
+      />
+    )
+  );
+}
+
+/** A last page asks for a tap on the chart, which the dialog covers. Two buttons are the most. */
+export function BackToChartButton({
+  caption,
+  onSplit,
+  onClose,
+  style,
+}: PageButtonProps & { onClose: () => void }): ReactNode {
+  return (
+    isLastPage(caption) &&
+    !(onSplit && caption.next) && (
+      <Button
+        testID="back-to-chart"
+        label="Back to chart"
+        look={onSplit ? 'quiet' : 'main'}
+        compact
+        onPress={onClose}
         style={style}
       />
     )
