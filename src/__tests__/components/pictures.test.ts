@@ -1,5 +1,5 @@
-import { dotCenter, layOutDots } from '@/components/chart/dotsLayout';
-import { drawDots, frameAt, heapOf } from '@/components/chart/dotsMotion';
+import { dotCenter, layOutDots, layOutTurn } from '@/components/chart/dotsLayout';
+import { drawDots, frameAt, frameAtRest, heapOf } from '@/components/chart/dotsMotion';
 import { layOutPlacing } from '@/components/guided/placingLayout';
 import { layOutVenn, ZONE_OF } from '@/components/guided/vennLayout';
 import { zoneAt } from '@/components/shared/drag/zones';
@@ -96,6 +96,26 @@ test.each([
     );
   });
   expect(faulty.map(({ dots }) => dots)).toEqual([]);
+});
+
+test.each([
+  [{ width: 272, height: 90 }, false],
+  [{ width: 288, height: 300 }, true],
+])('in %j, a block stands and lies side by side, whole, in dots of one size', (room, large) => {
+  const turns = upTo(100)
+    .flatMap((n) => tapCaptions(n, 'primes'))
+    .filter(({ showing }) => showing === 'turned');
+  expect(turns).toHaveLength(3 + 2 * 22);
+  for (const { dots } of turns) {
+    const { standing, lying, arrow } = layOutTurn(dots, room, { large, zoom: 1 });
+    expect(standing.size.width + arrow + lying.size.width).toBeLessThanOrEqual(room.width);
+    expect(standing.layout).toMatchObject({
+      rows: Math.floor(dots.count / dots.rows),
+      pitch: lying.layout.pitch,
+    });
+    for (const { layout, size } of [standing, lying])
+      expect(misplaced(frameAtRest(layout).centers, layout.pitch / 2, size)).toEqual([]);
+  }
 });
 
 test('a sweep reaches the numbers in counting order, and finishes them all', () => {

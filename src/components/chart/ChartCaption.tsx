@@ -84,7 +84,7 @@ export function ChartCaption({ still, onEnlarge, ...page }: ChartCaptionProps): 
           style={[styles.grow, { paddingRight: icon }]}
         >
           <Slot minHeight={SHORTEST_DOTS * zoom}>
-            {(size) => <Dots {...{ dots, showing, color, still }} {...size} />}
+            {(size) => <Dots {...{ dots, showing, color, still }} large={false} {...size} />}
           </Slot>
           <View style={styles.corner}>
             <Maximize size={icon} color={palette.accent} />

@@ -26,13 +26,19 @@ interface DotPathsProps {
 const IN_ROWS = { testID: 'dots-in-rows', fill: 'none', strokeLinecap: 'round' } as const;
 const LEFT_OVER = { testID: 'dots-left-over', fill: 'none', stroke: palette.caution };
 const NOTHING = { d: 'M0 0', strokeWidth: 1 };
+const FADED = { testID: 'faded-dots', strokeOpacity: 0.55 };
 
-export function StillDots({ layout, room, color }: DotPathsProps): ReactNode {
+export function StillDots({
+  layout,
+  room,
+  color,
+  faded,
+}: DotPathsProps & { faded?: boolean }): ReactNode {
   const { inRows, leftOver } = drawDots(frameAtRest(layout), layout.rows);
   return (
     <Drawing {...room}>
-      <Path {...IN_ROWS} {...inRows} stroke={color} />
-      <Path {...LEFT_OVER} {...leftOver} />
+      <Path {...IN_ROWS} {...inRows} {...(faded && FADED)} stroke={color} />
+      <Path {...LEFT_OVER} {...leftOver} {...(faded && FADED)} />
     </Drawing>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { centeredAt } from '@/components/shared/shapes/geometry';
@@ -10,20 +10,36 @@ import { LINE_HEIGHT, palette } from '@/theme';
 
 import { dotCenter, type DotsPicture, LABEL_HEIGHT, SIDE_LABEL_WIDTH } from './dotsLayout';
 
+interface LabelProps {
+  picture: DotsPicture;
+  color: string;
+}
+
+/** "2 rows of 6", above the block. `children` go on from it. */
+export function BlockLabel({ picture, color, children }: PropsWithChildren<LabelProps>): ReactNode {
+  const { layout, fontSize } = picture;
+  const top = layout.y - layout.pitch / 2 - LABEL_HEIGHT * fontSize;
+  return (
+    <PictureText style={[styles.above, { top, fontSize, color }]}>
+      {dotsLabels(layout)[0]}
+      {children}
+    </PictureText>
+  );
+}
+
 /** Names the block and what is left over, in the words that the page uses. */
-export function DotsLabels({ picture, color }: { picture: DotsPicture; color: string }): ReactNode {
+export function DotsLabels({ picture, color }: LabelProps): ReactNode {
   const { layout, size, fontSize, labelsBeside } = picture;
   const { rows, pitch, x, y } = layout;
   const [block, rest] = dotsLabels(layout);
-  const top = y - pitch / 2;
   if (!labelsBeside) {
     return (
-      <PictureText style={[styles.above, { top: top - LABEL_HEIGHT * fontSize, fontSize, color }]}>
-        {block}
-        {rest && <Text style={styles.rest}>{`   ${rest}`}</Text>}
-      </PictureText>
+      <BlockLabel picture={picture} color={color}>
+        {rest && <Text style={styles.rest}>{` ${rest}`}</Text>}
+      </BlockLabel>
     );
   }
+  const top = y - pitch / 2;
   const side = { top, width: (SIDE_LABEL_WIDTH - 0.4) * fontSize, height: rows * pitch };
   const pastBlock = size.width - x + pitch / 2 + 0.4 * fontSize;
   return (
@@ -43,13 +59,7 @@ export function DotsLabels({ picture, color }: { picture: DotsPicture; color: st
 }
 
 /** The running total under each full column: 3, 6, 9, 12. Two colours keep close ones apart. */
-export function ColumnCounts({
-  picture,
-  color,
-}: {
-  picture: DotsPicture;
-  color: string;
-}): ReactNode {
+export function ColumnCounts({ picture, color }: LabelProps): ReactNode {
   const { layout } = picture;
   const { rows, pitch } = layout;
   const fontSize = Math.min(picture.fontSize, Math.round(0.62 * pitch));

@@ -1,6 +1,6 @@
 import type { Point, Size } from '@/components/shared/shapes/geometry';
 import { clamp } from '@/services/numbers/range';
-import type { DotRows } from '@/services/teaching/dots';
+import { type DotRows, onItsSide } from '@/services/teaching/dots';
 
 /** A few numbers that place every dot, so that the UI thread can work out the rest. */
 export interface DotsLayout extends DotRows {
@@ -22,10 +22,13 @@ export interface DotsPicture {
   counted: boolean;
 }
 
-interface DotsOptions {
+interface DotsScale {
   large: boolean;
-  counted: boolean;
   zoom: number;
+}
+
+interface DotsOptions extends DotsScale {
+  counted: boolean;
 }
 
 const LARGEST_PITCH = { card: 40, large: 80 };
@@ -35,18 +38,33 @@ const COUNTABLE_PITCH = 14.5;
 // In font sizes.
 export const SIDE_LABEL_WIDTH = 5;
 export const LABEL_HEIGHT = 1.6;
+const LABEL_WIDTH = 8;
+
+const columnsOf = ({ count, rows }: DotRows): number => Math.ceil(count / rows);
+
+const labelSize = (room: Size, zoom: number): number =>
+  Math.round(clamp(Math.min(room.height / 9, room.width / 17), 12, 24 * zoom));
+
+const largestPitch = ({ large, zoom }: DotsScale): number =>
+  LARGEST_PITCH[large ? 'large' : 'card'] * zoom;
+
+/** Puts the middle of the dots, with those left over, at `center`. */
+function centerDots(dots: DotRows, pitch: number, center: Point): DotsLayout {
+  const x = center.x - ((columnsOf(dots) - 1) * pitch) / 2;
+  const y = center.y - ((dots.rows - 1) * pitch) / 2;
+  return { ...dots, pitch, x, y };
+}
 
 /** Sets the dots out in one block, as large as it and its labels can be. */
 export function layOutDots(dots: DotRows, room: Size, options: DotsOptions): DotsPicture {
-  const { count, rows } = dots;
+  const { rows } = dots;
   const { large, counted, zoom } = options;
-  const columns = Math.ceil(count / rows);
-  const fontSize = Math.round(clamp(Math.min(room.height / 9, room.width / 17), 12, 24 * zoom));
+  const columns = columnsOf(dots);
+  const fontSize = labelSize(room, zoom);
   const line = LABEL_HEIGHT * fontSize;
   const height = room.height - (counted ? line : 0);
-  const largest = LARGEST_PITCH[large ? 'large' : 'card'] * zoom;
   const fit = (across: number, down: number): number =>
-    Math.min(largest, across / columns, down / rows);
+    Math.min(largestPitch(options), across / columns, down / rows);
 
   const under = fit(room.width, height - line);
   const between = fit(room.width - 2 * SIDE_LABEL_WIDTH * fontSize, height);
@@ -58,15 +76,41 @@ export function layOutDots(dots: DotRows, room: Size, options: DotsOptions): Dot
     return layOutDots(dots, room, { ...options, counted: false });
 
   const width = Math.max(room.width, Math.floor(columns * pitch));
-  const x = (width - (columns - 1) * pitch) / 2;
-  const y = (height + (labelsBeside ? 0 : line) - (rows - 1) * pitch) / 2;
+  const center = { x: width / 2, y: (height + (labelsBeside ? 0 : line)) / 2 };
   return {
-    layout: { count, rows, pitch, x, y },
+    layout: centerDots(dots, pitch, center),
     size: { width, height: room.height },
     fontSize,
     labelsBeside,
     counted,
   };
+}
+
+interface TurnPicture {
+  standing: DotsPicture;
+  lying: DotsPicture;
+  /** The width of the arrow between the two. */
+  arrow: number;
+}
+
+/** Sets out a block twice, standing and then lying, with dots of one size. */
+export function layOutTurn(lying: DotRows, room: Size, scale: DotsScale): TurnPicture {
+  const standing = onItsSide(lying);
+  const fontSize = labelSize(room, scale.zoom);
+  const line = LABEL_HEIGHT * fontSize;
+  const arrow = 2 * fontSize;
+  const half = (room.width - arrow) / 2;
+  const across = columnsOf(lying) + 0.5;
+  const pitch = Math.min(largestPitch(scale), half / across, (room.height - line) / standing.rows);
+  const width = Math.min(half, Math.max(across * pitch, LABEL_WIDTH * fontSize));
+  const pictureOf = (dots: DotRows): DotsPicture => ({
+    layout: centerDots(dots, pitch, { x: width / 2, y: (room.height + line) / 2 }),
+    size: { width, height: room.height },
+    fontSize,
+    labelsBeside: false,
+    counted: false,
+  });
+  return { standing: pictureOf(standing), lying: pictureOf(lying), arrow };
 }
 
 /** Dots are dealt a column at a time, so those left over come at the end. */

@@ -1,4 +1,5 @@
 import { factorsOf } from '../numbers/primes';
+import { countFrom } from '../numbers/range';
 
 /** A number as dots, shared out into equal rows. Those too few for one more column are left over. */
 export interface DotRows {
@@ -20,7 +21,11 @@ export function fullBlocks(count: number): DotRows[] {
     .reverse();
 }
 
-/** The fewest rows that make a block taller than it is long. */
-export const fewestTallRows = (count: number): number => Math.floor(Math.sqrt(count)) + 1;
-
 export const onItsSide = (dots: DotRows): DotRows => ({ count: dots.count, rows: rowLength(dots) });
+
+/** The blocks that are taller than they are long and keep their left-over dots when turned, shortest first. */
+export function tallBlocks(count: number): DotRows[] {
+  return countFrom(2, count)
+    .map((rows) => ({ count, rows }))
+    .filter((dots) => dots.rows > rowLength(dots) && leftOver(dots) < rowLength(dots));
+}

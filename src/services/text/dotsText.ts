@@ -11,7 +11,7 @@ export interface Caption {
   subject: Subject;
   text: string;
   dots: DotRows;
-  /** `counted` numbers the columns; `turned` swings the block onto its side as it comes. */
+  /** `counted` numbers the columns; `turned` shows the block standing, and then on its side. */
   showing?: 'counted' | 'turned';
   /** The words on the button that leads on from this page. */
   next?: string;
@@ -20,11 +20,11 @@ export interface Caption {
 const writeBlock = (dots: DotRows): string =>
   `${writeCount(dots.rows, 'row')} of ${rowLength(dots)}`;
 
-const writeLeftOver = (dots: DotRows): string => `${leftOver(dots)} left over`;
+const writeLeftOver = (dots: DotRows): string => `and ${leftOver(dots)} left over`;
 
 /** "7 rows of 13", "3 rows of 19 and 1 left over". */
 export function writeRows(dots: DotRows): string {
-  return leftOver(dots) > 0 ? `${writeBlock(dots)} and ${writeLeftOver(dots)}` : writeBlock(dots);
+  return leftOver(dots) > 0 ? `${writeBlock(dots)} ${writeLeftOver(dots)}` : writeBlock(dots);
 }
 
 /** The names that stand by the block, and by the dots that are not in it. */
@@ -38,7 +38,7 @@ export function describeDots(dots: DotRows): string {
   const { count, rows } = dots;
   if (count < rows) return `${count} dots are too few to make ${rows} rows.`;
   if (leftOver(dots) === 0) return `${count} dots make ${rows} equal rows of ${rowLength(dots)}.`;
-  return `In ${rows} equal rows, ${leftOver(dots)} ${leftOver(dots) === 1 ? 'dot is' : 'dots are'} left over.`;
+  return `With ${rows} rows, ${leftOver(dots)} ${leftOver(dots) === 1 ? 'is' : 'are'} left over.`;
 }
 
 export const SLIDE_HINT = 'Slide the dots to see them all.';

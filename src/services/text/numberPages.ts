@@ -2,12 +2,12 @@ import { factorsOf, kindOf, type NumberKind } from '../numbers/primes';
 import { countFrom } from '../numbers/range';
 import {
   type DotRows,
-  fewestTallRows,
   fullBlocks,
   leftOver,
   onItsSide,
   rowLength,
   singleRow,
+  tallBlocks,
 } from '../teaching/dots';
 import { AGAIN, type Caption, describeDots } from './dotsText';
 import { explainKind, justTwoFactors, writeKind } from './factorText';
@@ -71,35 +71,25 @@ export function failingPages(count: number, last: number, thenNext: string): Pag
 
 /** Tries every count of rows until the block is tall, and then shows why that is enough. */
 function tryingPages(n: number): Page[] {
-  const lastTry = fewestTallRows(n);
-  const long = onItsSide({ count: n, rows: lastTry + 1 });
-  // 2, 3, 5 and 7 are small enough to try everything.
-  if (long.rows < 2) {
-    const text = `${n} rows work, but that is just our first line, standing up.`;
-    return [
-      ...failingPages(n, n - 1, tryRows(n)),
-      { dots: { count: n, rows: n }, text, next: 'Next' },
-    ];
+  const [tall, taller] = tallBlocks(n);
+  const lying = onItsSide(tall);
+  const turned = { showing: 'turned', next: 'Next' } as const;
+  // For 2, 3 and 5, that has tried everything.
+  if (!taller) {
+    const text = `${n} rows work. But on its side, that is just one row again.`;
+    return [...failingPages(n, n - 1, tryRows(n)), { ...turned, dots: lying, text }];
   }
-  const tall = onItsSide(long);
-
   return [
-    ...failingPages(n, lastTry, 'More rows'),
+    ...failingPages(n, tall.rows, 'Turn the dots'),
     {
-      dots: tall,
-      text: 'Even more rows make a tall block, like this one. Turn it on its side!',
-      next: 'Turn it',
+      ...turned,
+      dots: lying,
+      text: `On its side, it has ${lying.rows} rows. We already tried ${lying.rows} rows!`,
     },
     {
-      dots: long,
-      showing: 'turned',
-      text: `Now it has ${long.rows} rows. We tried ${long.rows} rows already!`,
-      next: 'Next',
-    },
-    {
-      dots: tall,
-      text: 'Every tall block is one we tried, standing up. So we can stop.',
-      next: 'Next',
+      ...turned,
+      dots: onItsSide(taller),
+      text: 'Any taller block turns into rows that we tried, too. So we can stop looking.',
     },
   ];
 }
@@ -107,15 +97,11 @@ function tryingPages(n: number): Page[] {
 function primePages(n: number): Page[] {
   const dots = singleRow(n);
   return [
-    {
-      dots,
-      text: `One row works, so 1 and ${n} are factors. A prime has no others. Let’s check!`,
-      next: tryRows(2),
-    },
+    { dots, text: `${oneRowWorks(n)} Are there any more?`, next: tryRows(2) },
     ...tryingPages(n),
     {
       dots,
-      text: `Only a single line works, so ${n} is prime. It has ${justTwoFactors(n)}. Tap another number!`,
+      text: `${n} has ${justTwoFactors(n)}. So ${n} is prime. Tap another number!`,
       next: AGAIN,
     },
   ];
