@@ -1,4 +1,4 @@
-import { dotCenter, layOutDots, layOutTurn } from '@/components/chart/dotsLayout';
+import { dotCenter, footerOf, layOutDots, layOutTurn } from '@/components/chart/dotsLayout';
 import { drawDots, frameAt, frameAtRest, heapOf } from '@/components/chart/dotsMotion';
 import { layOutPlacing } from '@/components/guided/placingLayout';
 import { layOutVenn, ZONE_OF } from '@/components/guided/vennLayout';
@@ -74,10 +74,10 @@ test.each([
   const pages = CHART_VIEWS.slice(1).flatMap((view) =>
     upTo(100).flatMap((n) => tapCaptions(n, view))
   );
-  const faulty = pages.filter(({ dots, showing }) => {
+  const faulty = pages.filter(({ dots, ...page }) => {
     const { layout: to, size } = layOutDots(dots, room, {
       large,
-      counted: showing === 'counted',
+      footer: footerOf(page),
       zoom: 1,
     });
     const frame = frameAt({ from: heapOf(to, size), to }, 1);

@@ -61,6 +61,19 @@ describe('the card under the chart', () => {
     expect([text('headline'), text('grid-count')]).toEqual(['6 dots', '25 primes']);
   });
 
+  test('keeps each times fact in view, so that the last page shows every factor it counts', async () => {
+    await press('cell-12');
+    expect(texts('factor-pair')).toEqual(['3 × 4']);
+    await press('next-pair');
+    expect(texts('factor-pair')).toEqual(['3 × 4', '2 × 6']);
+    await press('next-pair', 'next-pair');
+    expect(text('message')).toMatch('six factors');
+    expect(texts('factor-pair')).toEqual(['3 × 4', '2 × 6', '1 × 12']);
+    await press('cell-13', ...Array(6).fill('next-pair'));
+    expect(text('message')).toMatch('just two factors');
+    expect(texts('factor-pair')).toEqual(['1 × 13']);
+  });
+
   test('goes on in the dialog with the same words, and comes back on the page reached', async () => {
     await press('cell-13');
     const page = () => [texts('headline'), texts('message'), texts('next-pair'), labels('dots')];

@@ -16,7 +16,7 @@ import { SUBJECT_COLORS } from './subjectColors';
 
 /** The card's page in the dialog, with its dots as large as the window allows. */
 export function BigDots({ onClose, ...page }: PageProps & { onClose: () => void }): ReactNode {
-  const { headline, subject, text, dots, showing } = page.caption;
+  const { headline, subject, text, dots, showing, pairs } = page.caption;
   const { width, height, gap, wide, target } = useViewport();
   const color = SUBJECT_COLORS[subject];
   const live = useAnnouncement(headline);
@@ -32,7 +32,7 @@ export function BigDots({ onClose, ...page }: PageProps & { onClose: () => void 
       <View style={[styles.fill, { gap }]}>
         <Card style={styles.picture}>
           <Slot minHeight={3 * target}>
-            {(size) => <Dots {...{ dots, showing, color }} still={false} large {...size} />}
+            {(size) => <Dots {...{ dots, showing, pairs, color }} still={false} large {...size} />}
           </Slot>
         </Card>
         <View style={[styles.bottom, wide && styles.row, { gap }]}>

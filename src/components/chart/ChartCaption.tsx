@@ -51,7 +51,7 @@ interface ChartCaptionProps extends PageProps {
 }
 
 export function ChartCaption({ still, onEnlarge, ...page }: ChartCaptionProps): ReactNode {
-  const { headline, subject, text, dots, showing } = page.caption;
+  const { headline, subject, text, dots, showing, pairs } = page.caption;
   const viewport = useViewport();
   const { roomy, gap, target, zoom } = viewport;
   const dotted = hasRoomForDots(viewport);
@@ -84,7 +84,7 @@ export function ChartCaption({ still, onEnlarge, ...page }: ChartCaptionProps): 
           style={[styles.grow, { paddingRight: icon }]}
         >
           <Slot minHeight={SHORTEST_DOTS * zoom}>
-            {(size) => <Dots {...{ dots, showing, color, still }} large={false} {...size} />}
+            {(size) => <Dots {...{ dots, showing, pairs, color, still }} large={false} {...size} />}
           </Slot>
           <View style={styles.corner}>
             <Maximize size={icon} color={palette.accent} />

@@ -11,10 +11,11 @@ import { palette, textSize, timings } from '@/theme';
 
 import { MovingDots, StillDots } from './DotPaths';
 import { ColumnCounts, DotsLabels } from './DotsLabels';
-import { layOutDots } from './dotsLayout';
+import { footerOf, layOutDots } from './dotsLayout';
+import { FactorPairs } from './FactorPairs';
 import { RowGuides } from './RowGuides';
 
-export interface DotsProps extends Size, Pick<Caption, 'dots' | 'showing'> {
+export interface DotsProps extends Size, Pick<Caption, 'dots' | 'showing' | 'pairs'> {
   color: string;
   /** An example stands still, because the chart above it is what moves then. */
   still: boolean;
@@ -24,13 +25,13 @@ export interface DotsProps extends Size, Pick<Caption, 'dots' | 'showing'> {
 
 /** The dots fall from a heap into their rows, and move again when the rows change. */
 export function DotsBlock(props: DotsProps): ReactNode {
-  const { dots, showing, color, still, large, width, height } = props;
+  const { dots, showing, pairs, color, still, large, width, height } = props;
   const { zoom } = useViewport();
   const { count, rows } = dots;
   const picture = layOutDots(
     { count, rows },
     { width, height },
-    { large, counted: showing === 'counted', zoom }
+    { large, footer: footerOf({ showing, pairs }), zoom }
   );
   const { layout, size } = picture;
   const drawing = { layout, room: size, color };
@@ -38,7 +39,7 @@ export function DotsBlock(props: DotsProps): ReactNode {
   const guides = (
     <>
       <RowGuides {...drawing} />
-      {picture.counted && <ColumnCounts picture={picture} color={color} />}
+      {picture.footer === 'counts' && <ColumnCounts picture={picture} color={color} />}
     </>
   );
   const block = (
@@ -72,6 +73,7 @@ export function DotsBlock(props: DotsProps): ReactNode {
         <PictureText style={[styles.goesOn, { top: layout.y - textSize.lg, color }]}>…</PictureText>
       )}
       <DotsLabels picture={picture} color={color} />
+      {pairs && picture.footer && <FactorPairs {...{ pairs, picture, width, color }} />}
     </>
   );
 }

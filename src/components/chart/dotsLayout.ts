@@ -1,6 +1,7 @@
 import type { Point, Size } from '@/components/shared/shapes/geometry';
 import { clamp } from '@/services/numbers/range';
 import { type DotRows, onItsSide } from '@/services/teaching/dots';
+import type { Caption } from '@/services/text/dotsText';
 
 /** A few numbers that place every dot, so that the UI thread can work out the rest. */
 export interface DotsLayout extends DotRows {
@@ -11,6 +12,9 @@ export interface DotsLayout extends DotRows {
   y: number;
 }
 
+/** The line under a block: each column's running total, or factor pairs. */
+type Footer = 'counts' | 'pairs';
+
 export interface DotsPicture {
   layout: DotsLayout;
   /** Wider than the room, where the dots would otherwise be too small. */
@@ -18,8 +22,7 @@ export interface DotsPicture {
   fontSize: number;
   /** A tall block has its labels at its sides, and a long one above it. */
   labelsBeside: boolean;
-  /** Whether the columns are numbered underneath. */
-  counted: boolean;
+  footer?: Footer;
 }
 
 interface DotsScale {
@@ -28,17 +31,25 @@ interface DotsScale {
 }
 
 interface DotsOptions extends DotsScale {
-  counted: boolean;
+  footer?: Footer;
 }
 
 const LARGEST_PITCH = { card: 40, large: 80 };
 /** It also holds a two-digit number under each column. */
 const COUNTABLE_PITCH = 14.5;
+/** Smaller dots take the footer's room. */
+const FOOTER_FROM_PITCH: Record<Footer, number> = { counts: COUNTABLE_PITCH, pairs: 7 };
 
 // In font sizes.
 export const SIDE_LABEL_WIDTH = 5;
 export const LABEL_HEIGHT = 1.6;
 const LABEL_WIDTH = 8;
+
+export const footerOf = ({
+  showing,
+  pairs,
+}: Pick<Caption, 'showing' | 'pairs'>): Footer | undefined =>
+  showing === 'counted' ? 'counts' : pairs && 'pairs';
 
 const columnsOf = ({ count, rows }: DotRows): number => Math.ceil(count / rows);
 
@@ -58,11 +69,11 @@ function centerDots(dots: DotRows, pitch: number, center: Point): DotsLayout {
 /** Sets the dots out in one block, as large as it and its labels can be. */
 export function layOutDots(dots: DotRows, room: Size, options: DotsOptions): DotsPicture {
   const { rows } = dots;
-  const { large, counted, zoom } = options;
+  const { large, footer, zoom } = options;
   const columns = columnsOf(dots);
   const fontSize = labelSize(room, zoom);
   const line = LABEL_HEIGHT * fontSize;
-  const height = room.height - (counted ? line : 0);
+  const height = room.height - (footer ? line : 0);
   const fit = (across: number, down: number): number =>
     Math.min(largestPitch(options), across / columns, down / rows);
 
@@ -72,8 +83,7 @@ export function layOutDots(dots: DotRows, room: Size, options: DotsOptions): Dot
   // The card cannot scroll, so only a single row, which has no ragged end, may run off its edge.
   const least = Math.min(COUNTABLE_PITCH, (height - line) / rows);
   const pitch = Math.max(under, between, large || rows === 1 ? least : 0);
-  if (counted && pitch < COUNTABLE_PITCH)
-    return layOutDots(dots, room, { ...options, counted: false });
+  if (footer && pitch < FOOTER_FROM_PITCH[footer]) return layOutDots(dots, room, { large, zoom });
 
   const width = Math.max(room.width, Math.floor(columns * pitch));
   const center = { x: width / 2, y: (height + (labelsBeside ? 0 : line)) / 2 };
@@ -82,7 +92,7 @@ export function layOutDots(dots: DotRows, room: Size, options: DotsOptions): Dot
     size: { width, height: room.height },
     fontSize,
     labelsBeside,
-    counted,
+    footer,
   };
 }
 
@@ -108,7 +118,6 @@ export function layOutTurn(lying: DotRows, room: Size, scale: DotsScale): TurnPi
     size: { width, height: room.height },
     fontSize,
     labelsBeside: false,
-    counted: false,
   });
   return { standing: pictureOf(standing), lying: pictureOf(lying), arrow };
 }

@@ -13,6 +13,8 @@ export interface Caption {
   dots: DotRows;
   /** `counted` numbers the columns; `turned` shows the block standing, and then on its side. */
   showing?: 'counted' | 'turned';
+  /** The full blocks found so far. */
+  pairs?: DotRows[];
   /** The words on the button that leads on from this page. */
   next?: string;
 }
@@ -26,6 +28,8 @@ const writeLeftOver = (dots: DotRows): string => `and ${leftOver(dots)} left ove
 export function writeRows(dots: DotRows): string {
   return leftOver(dots) > 0 ? `${writeBlock(dots)} ${writeLeftOver(dots)}` : writeBlock(dots);
 }
+
+export const writeTimesFact = (block: DotRows): string => `${block.rows} × ${rowLength(block)}`;
 
 /** The names that stand by the block, and by the dots that are not in it. */
 export function dotsLabels(dots: DotRows): [block: string, rest?: string] {

@@ -18,16 +18,16 @@ type Page = Omit<Caption, 'headline' | 'subject'>;
 export const notAFactor = (dots: DotRows): string =>
   `${describeDots(dots)} So ${dots.rows} is not a factor of ${dots.count}.`;
 
-/** "3 and 4 are factors". */
-function factorsShown(block: DotRows): string {
+/** "So 3 and 4 are factors of 12." */
+export function factorsShown(block: DotRows): string {
+  const { count, rows } = block;
   const length = rowLength(block);
-  return block.rows === length
-    ? `${length} is a factor`
-    : `${block.rows} and ${length} are factors`;
+  const factors = rows === length ? `${rows} is a factor` : `${rows} and ${length} are factors`;
+  return `So ${factors} of ${count}.`;
 }
 
 export const oneRowWorks = (n: number): string =>
-  `One row always works. So 1 and ${n} are factors of ${n}.`;
+  `One row always works. ${factorsShown(singleRow(n))}`;
 
 export function countFactors(n: number): string {
   const factors = factorsOf(n);
@@ -36,23 +36,19 @@ export function countFactors(n: number): string {
 
 /** A page for each factor pair, and one that counts the factors. */
 function compositePages(n: number): Page[] {
-  const [squarest, ...others] = fullBlocks(n).slice(0, -1);
-  const next = 'More factors';
+  const pairs = fullBlocks(n);
   return [
-    {
-      dots: squarest,
-      text: `${describeDots(squarest)} So ${factorsShown(squarest)}, as well as 1 and ${n}.`,
-      next,
-    },
-    ...others.map((dots) => ({
+    ...pairs.slice(0, -1).map((dots, found) => ({
       dots,
-      text: `${describeDots(dots)} So ${factorsShown(dots)} of ${n} too.`,
-      next,
+      pairs: pairs.slice(0, found + 1),
+      text: `${describeDots(dots)} ${factorsShown(dots)}`,
+      next: 'More factors',
     })),
-    { dots: singleRow(n), text: oneRowWorks(n), next: 'All factors' },
+    { dots: singleRow(n), pairs, text: oneRowWorks(n), next: 'All factors' },
     {
-      dots: squarest,
-      text: `${countFactors(n)} More than two makes it composite, not prime!`,
+      dots: pairs[0],
+      pairs,
+      text: `${countFactors(n)} More than two factors makes it composite, not prime!`,
       next: AGAIN,
     },
   ];
@@ -96,11 +92,13 @@ function tryingPages(n: number): Page[] {
 
 function primePages(n: number): Page[] {
   const dots = singleRow(n);
+  const pairs = [dots];
   return [
-    { dots, text: `${oneRowWorks(n)} Are there any more?`, next: tryRows(2) },
+    { dots, pairs, text: `${oneRowWorks(n)} Are there any more?`, next: tryRows(2) },
     ...tryingPages(n),
     {
       dots,
+      pairs,
       text: `${n} has ${justTwoFactors(n)}. So ${n} is prime. Tap another number!`,
       next: AGAIN,
     },

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PictureText } from '@/components/shared/text/AppText';
+import type { DotRows } from '@/services/teaching/dots';
+import { writeTimesFact } from '@/services/text/dotsText';
+import { corner, palette, space } from '@/theme';
+
+import type { DotsPicture } from './dotsLayout';
+
+interface FactorPairsProps {
+  pairs: DotRows[];
+  picture: DotsPicture;
+  /** The room's, which a long row of dots may overrun. */
+  width: number;
+  color: string;
+}
+
+/** The most that a pair and its gap take, in font sizes. */
+const PAIR_WIDTH = 4.3;
+
+/** Under the dots, the times fact of each full block found so far. */
+export function FactorPairs({ pairs, picture, width, color }: FactorPairsProps): ReactNode {
+  const { rows, pitch, y } = picture.layout;
+  const fontSize = Math.min(picture.fontSize, Math.floor(width / pairs.length / PAIR_WIDTH));
+  const top = y + (rows - 0.5) * pitch + 0.3 * picture.fontSize;
+  return (
+    <View style={[styles.row, { top }]}>
+      {pairs.map((block) => (
+        <View
+          key={block.rows}
+          style={[styles.pair, { backgroundColor: color, paddingHorizontal: 0.35 * fontSize }]}
+        >
+          <PictureText testID="factor-pair" style={{ fontSize, color: palette.onFill }}>
+            {writeTimesFact(block)}
+          </PictureText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
+  pair: { borderRadius: corner.sm },
+});
