@@ -58,7 +58,7 @@ describe('the card under the chart', () => {
     await press('cell-36');
     expect(labels('dots')).toEqual(['6 rows of 6']);
     await press('back', 'home-chart');
-    expect([text('headline'), text('grid-count')]).toEqual(['6 dots', '25 primes']);
+    expect([text('headline'), text('grid-count')]).toEqual(['Factors of 15', '25 primes']);
   });
 
   test('keeps each times fact in view, so that the last page shows every factor it counts', async () => {

@@ -80,8 +80,9 @@ test('the first pages show rows, and then name factor, "goes into", composite an
   const pages = viewCaptions('primes').map(({ headline, text }) => `${headline} ${text}`);
   const firstUse = (word) => pages.findIndex((page) => word.test(page));
   expect([/rows/, /factor/i, /goes\sinto/, /composite/, /prime/].map(firstUse)).toEqual([
-    0, 1, 3, 4, 8,
+    0, 0, 1, 4, 8,
   ]);
+  expect(pages[4]).toMatch('15 is composite');
 });
 
 test('a composite shows each factor pair once, and then counts its factors', () => {
@@ -152,7 +153,9 @@ test('each step of the sieve agrees with one worked by brute force', () => {
     if (fresh.length > 0) {
       const { text, dots } = sieveCaption(step, null);
       expect(dots).toEqual({ count: fresh[0], rows: p });
-      expect(text).toMatch(new RegExp(`^${fresh[0]}, ${fresh[1]}\\b.*Tap a crossed-out number`));
+      expect(text).toMatch(
+        new RegExp(`^Out go ${fresh[0]}, ${fresh[1]}\\b.*tap a crossed-out number`)
+      );
     }
 
     for (const n of upTo(100, 2)) {

@@ -34,7 +34,7 @@ const CLAIMS = [
     new RegExp(`Count in \\d+s: ${LIST}`, 'g'),
     (d, ...list) => list.every((n, i) => n === d * (i + 1)),
   ],
-  [/\d+, \d+[^.]+ make \d+/g, (...list) => list.every((n) => n % list.at(-1) === 0)],
+  [/Out go [^.]+\. They make \d+/g, (...list) => list.every((n) => n % list.at(-1) === 0)],
   [
     new RegExp(`${LIST} do(?:es)? not go into \\d+`, 'g'),
     (...list) => list.slice(0, -1).every((d) => list.at(-1) % d !== 0),

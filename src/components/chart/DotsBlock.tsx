@@ -36,10 +36,11 @@ export function DotsBlock(props: DotsProps): ReactNode {
   const { layout, size } = picture;
   const drawing = { layout, room: size, color };
   const Paths = still ? StillDots : MovingDots;
+  const counted = picture.footer === 'counts';
   const guides = (
     <>
-      <RowGuides {...drawing} />
-      {picture.footer === 'counts' && <ColumnCounts picture={picture} color={color} />}
+      <RowGuides {...drawing} counted={counted} />
+      {counted && <ColumnCounts picture={picture} color={color} />}
     </>
   );
   const block = (

@@ -63,6 +63,7 @@ export function ColumnCounts({ picture, color }: LabelProps): ReactNode {
   const { layout } = picture;
   const { rows, pitch } = layout;
   const fontSize = Math.min(picture.fontSize, Math.round(0.62 * pitch));
+  const second = pitch < 2 * fontSize ? palette.ink : color;
   return countFrom(1, rowLength(layout)).map((column) => {
     const { x, y } = dotCenter(layout, column * rows - 1);
     const place = centeredAt(
@@ -74,7 +75,7 @@ export function ColumnCounts({ picture, color }: LabelProps): ReactNode {
       <PictureText
         key={column}
         testID="column-count"
-        style={[place, styles.count, { fontSize, color: column % 2 ? color : palette.ink }]}
+        style={[place, styles.count, { fontSize, color: column % 2 ? color : second }]}
       >
         {column * rows}
       </PictureText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PictureText } from '@/components/shared/text/AppText';
 import type { DotRows } from '@/services/teaching/dots';
 import { writeTimesFact } from '@/services/text/dotsText';
-import { corner, palette, space } from '@/theme';
+import { corner, palette } from '@/theme';
 
 import type { DotsPicture } from './dotsLayout';
 
@@ -17,7 +17,7 @@ interface FactorPairsProps {
 }
 
 /** The most that a pair and its gap take, in font sizes. */
-const PAIR_WIDTH = 4.3;
+const PAIR_WIDTH = 4.4;
 
 /** Under the dots, the times fact of each full block found so far. */
 export function FactorPairs({ pairs, picture, width, color }: FactorPairsProps): ReactNode {
@@ -25,7 +25,7 @@ export function FactorPairs({ pairs, picture, width, color }: FactorPairsProps):
   const fontSize = Math.min(picture.fontSize, Math.floor(width / pairs.length / PAIR_WIDTH));
   const top = y + (rows - 0.5) * pitch + 0.3 * picture.fontSize;
   return (
-    <View style={[styles.row, { top }]}>
+    <View style={[styles.row, { top, gap: 0.6 * fontSize }]}>
       {pairs.map((block) => (
         <View
           key={block.rows}
@@ -47,7 +47,6 @@ const styles = StyleSheet.create({
     right: 0,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: space.xs,
     pointerEvents: 'none',
   },
   pair: { borderRadius: corner.sm },

@@ -48,7 +48,8 @@ export function GridLegend({ pitch, count, tone }: GridLegendProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  words: { alignSelf: 'center' },
+  // Clear of the frame round a number in the first row.
+  words: { alignSelf: 'flex-start' },
   neither: { flexGrow: 1, color: palette.neither, fontFamily: typeface.regular },
   stressed: { fontFamily: typeface.bold },
 });

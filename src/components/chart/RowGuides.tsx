@@ -13,10 +13,12 @@ interface RowGuidesProps {
   layout: DotsLayout;
   room: Size;
   color: string;
+  /** Outlines each full column, for counting in columns. */
+  counted?: boolean;
 }
 
 /** A band behind each row, and a dashed outline round the column that could not be filled. */
-export function RowGuides({ layout, room, color }: RowGuidesProps): ReactNode {
+export function RowGuides({ layout, room, color, counted }: RowGuidesProps): ReactNode {
   const { rows, pitch, x, y } = layout;
   const length = rowLength(layout);
   // A line needs some length for its round caps to be drawn.
@@ -25,6 +27,8 @@ export function RowGuides({ layout, room, color }: RowGuidesProps): ReactNode {
   );
   const radius = pitch * 0.47;
   const [end, drop] = [`a${radius} ${radius} 0 0 1`, (rows - 1) * pitch];
+  const outline = (column: number): string =>
+    `M${x + column * pitch - radius} ${y}${end} ${2 * radius} 0v${drop}${end} ${-2 * radius} 0z`;
   return (
     <Drawing {...room}>
       {length > 0 && (
@@ -36,9 +40,20 @@ export function RowGuides({ layout, room, color }: RowGuidesProps): ReactNode {
           strokeLinecap="round"
         />
       )}
+      {counted && length > 0 && (
+        <Path
+          d={countFrom(0, length - 1)
+            .map(outline)
+            .join('')}
+          fill="none"
+          stroke={color}
+          strokeOpacity={0.6}
+          strokeWidth={1}
+        />
+      )}
       {leftOver(layout) > 0 && (
         <Path
-          d={`M${x + length * pitch - radius} ${y}${end} ${2 * radius} 0v${drop}${end} ${-2 * radius} 0z`}
+          d={outline(length)}
           fill="none"
           stroke={palette.caution}
           strokeWidth={1}

@@ -8,17 +8,18 @@ import {
   numbersInView,
   showsMultiples,
 } from '../teaching/chartViews';
-import { singleRow } from '../teaching/dots';
+import { fullBlocks, singleRow } from '../teaching/dots';
 import { AGAIN, type Caption, describeDots } from './dotsText';
 import { justTwoFactors, kindLabel } from './factorText';
 import {
   aboutKind,
   countFactors,
+  factorsShown,
   failingPages,
   kindPages,
   multiplePage,
-  notAFactor,
   oneRowWorks,
+  tryRows,
 } from './numberPages';
 import { writeList } from './phrases';
 
@@ -40,44 +41,49 @@ export function circleLabel(n: number, view: ChartView): string {
   return showsMultiples(view) ? `${n}, multiple of ${MULTIPLE_BASES[view]}` : kindLabel(n);
 }
 
-/** What a child meets first. Each word is shown before it is used: factor, composite, prime. */
+/**
+ * What a child meets first. Each word comes with the picture that shows it: factor, composite,
+ * prime. The composite is odd, so that the child does not take prime to mean odd.
+ */
 function firstLesson(): Caption[] {
-  const six = { headline: 'Factors of 6', subject: 'other' } as const;
-  const five = { headline: 'Factors of 5', subject: 'other' } as const;
-  const block = { count: 6, rows: 2 };
-  const ragged = { count: 6, rows: 4 };
+  const [next, tryOneRow] = ['Next', 'Try one row'];
+  const fifteen = { headline: 'Factors of 15', subject: 'other', next } as const;
+  const seven = { headline: 'Factors of 7', subject: 'other', next } as const;
+  const pairs = fullBlocks(15);
+  const [block, row] = pairs;
+  const found = { ...fifteen, dots: block, pairs: [block] };
+  const prime = { ...aboutKind(7), dots: singleRow(7), pairs: fullBlocks(7) };
   return [
+    { ...found, text: `${describeDots(block)} None are left over. ${factorsShown(block)}` },
     {
-      ...six,
-      headline: '6 dots',
+      ...found,
+      text: '3 is a factor of 15. We can say it another way. 3 “goes into” 15.',
+      next: tryRows(2),
+    },
+    ...failingPages(15, 2, tryOneRow).map((page) => ({ ...fifteen, ...page })),
+    { ...fifteen, dots: row, pairs, text: oneRowWorks(15) },
+    {
+      ...aboutKind(15),
       dots: block,
-      text: `${describeDots(block)} None are left over, because 2 × 3 = 6.`,
-      next: 'Next',
+      pairs,
+      text: `${countFactors(15)} A number with more than two factors is called composite.`,
+      next: 'Now try\u00a07',
+    },
+    ...failingPages(7, 3, tryRows(4)).map((page) => ({ ...seven, ...page })),
+    {
+      ...seven,
+      dots: { count: 7, rows: 4 },
+      text: 'With 4 rows, 3 are left over. 5 rows and 6 rows have dots left over too.',
+      next: tryOneRow,
     },
     {
-      ...six,
-      dots: block,
-      text: '2 rows of 3 use up all the dots. So we call 2 and 3 factors of 6.',
-      next: 'Next',
-    },
-    { ...six, dots: ragged, text: notAFactor(ragged), next: 'Next' },
-    {
-      ...six,
-      dots: singleRow(6),
-      text: `${oneRowWorks(6)} We say each factor “goes\u00a0into” 6.`,
-      next: 'Next',
+      ...prime,
+      text: `7 has ${justTwoFactors(7)}. A number with just two factors is called prime.`,
+      next,
     },
     {
-      ...aboutKind(6),
-      dots: block,
-      text: `${countFactors(6)} More than two factors makes it composite!`,
-      next: 'Now try\u00a05',
-    },
-    ...failingPages(5, 4, 'Next').map((page) => ({ ...five, ...page })),
-    {
-      ...aboutKind(5),
-      dots: singleRow(5),
-      text: `5 has ${justTwoFactors(5)}. That makes it prime! Now tap any number on the chart.`,
+      ...prime,
+      text: 'All the green numbers are prime, like 7. Tap any number on the chart to see its dots!',
       next: AGAIN,
     },
   ];
@@ -85,7 +91,7 @@ function firstLesson(): Caption[] {
 
 const PATTERNS: Record<MultiplesView, string> = {
   mult2: 'Multiples of 2 are the even numbers.',
-  mult3: 'Here is a trick. For 12, add 1 + 2. The total is a multiple of 3 too.',
+  mult3: 'Add the digits of 12: 1 + 2 = 3. The total is a multiple of 3 too.',
   mult5: 'Multiples of 5 end in 5 or 0.',
   mult7: 'Multiples of 7 are the 7 times table.',
   mult10: 'Multiples of 10 end in 0.',
@@ -111,8 +117,9 @@ function multiplesLesson(view: MultiplesView): Caption[] {
 export function viewCaptions(view: ChartView): Caption[] {
   if (showsMultiples(view)) return multiplesLesson(view);
   if (view === 'primes') return firstLesson();
-  const text = `6 has more than two factors: ${writeList(factorsOf(6))}. Tap a composite to split it!`;
-  return [{ ...aboutKind(6), dots: { count: 6, rows: 2 }, text }];
+  const text = `6 has more than two factors: ${writeList(factorsOf(6))}. Tap a composite to split it into primes!`;
+  const pairs = fullBlocks(6);
+  return [{ ...aboutKind(6), dots: pairs[0], pairs, text }];
 }
 
 /** The pages that answer a tap. Where the tap opens Factorization, they are read on coming back. */

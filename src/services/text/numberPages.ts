@@ -15,7 +15,7 @@ import { inWords, writeList } from './phrases';
 
 type Page = Omit<Caption, 'headline' | 'subject'>;
 
-export const notAFactor = (dots: DotRows): string =>
+const notAFactor = (dots: DotRows): string =>
   `${describeDots(dots)} So ${dots.rows} is not a factor of ${dots.count}.`;
 
 /** "So 3 and 4 are factors of 12." */
@@ -54,7 +54,7 @@ function compositePages(n: number): Page[] {
   ];
 }
 
-const tryRows = (rows: number): string => `Try ${rows}\u00a0rows`;
+export const tryRows = (rows: number): string => `Try ${rows}\u00a0rows`;
 
 /** A page for each count of rows from 2 to `last`, all of which fail. */
 export function failingPages(count: number, last: number, thenNext: string): Page[] {
@@ -128,7 +128,7 @@ export function multiplePage(n: number, base: number): Caption {
   return {
     headline: `${n} is ${fits ? '' : 'not '}a multiple of ${base}`,
     subject: fits ? 'multiple' : 'other',
-    text: `${describeDots(dots)} Counting in ${base}s ${fits ? 'lands on' : 'jumps past'} ${n}.`,
+    text: `${describeDots(dots)} Counting in ${base}s ${fits ? 'lands on' : 'jumps past'} ${n}. Tap another number!`,
     dots,
     showing: 'counted',
   };

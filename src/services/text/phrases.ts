@@ -34,4 +34,4 @@ export type Definition = [topic: string, words: string];
 
 /** Where one sentence ends on a number and the next begins with one, a slow reader runs them together. */
 export const sentencePerLine = (text: string): string =>
-  text.replace(/ (\d+[.!?])/g, '\u00a0$1').replace(/([.!?]|factors:) /g, '$1\n');
+  text.replace(/ (?=(of )?\d+[.!?])/g, '\u00a0').replace(/([.!?]|factors:) /g, '$1\n');

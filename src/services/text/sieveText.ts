@@ -29,7 +29,7 @@ function crossingCaption(prime: number, step: number): Caption {
     return {
       ...page,
       headline: `${2 * prime} is out already`,
-      text: `So are ${3 * prime}, ${4 * prime} and the rest. Bigger primes have nothing new to cross out either.`,
+      text: `${2 * prime}, ${3 * prime} and the rest are out already. Bigger primes have nothing new to cross out either.`,
       dots: { count: 2 * prime, rows: prime },
     };
   }
@@ -37,7 +37,7 @@ function crossingCaption(prime: number, step: number): Caption {
   return {
     ...page,
     headline: `${first} is crossed out`,
-    text: `${writeList([first, ...named])} make ${prime} equal rows. They are composite. Tap a crossed-out number!`,
+    text: `Out go ${writeList([first, ...named])}. They make ${prime} equal rows, so they are composite. You can tap a crossed-out number.`,
     dots: { count: first, rows: prime },
   };
 }
@@ -45,18 +45,18 @@ function crossingCaption(prime: number, step: number): Caption {
 function stepCaption(step: number): Caption {
   if (step === 0) {
     const text =
-      'Let’s cross out every composite, like 4. Only the primes and the gray 1 will be left.';
+      'We will cross out every composite, like 4. Only the primes and the gray 1 will be left.';
     return { ...aboutKind(4), text, dots: { count: 4, rows: 2 }, next: 'Start' };
   }
   const prime = PRIMES[Math.ceil(step / 2) - 1];
   if (step % 2 === 0) return crossingCaption(prime, step);
   const page = { ...aboutKind(prime), dots: singleRow(prime) };
   if (step === LAST_SIEVE_STEP) {
-    const text = `We found all the primes! Like ${prime}, each has just two factors: 1 and itself.`;
+    const text = `We found all the primes! Like ${prime}, each has two factors: 1 and itself.`;
     return { ...page, text, next: 'Done' };
   }
-  const text = `${prime} is prime, so it stays. Now count on in ${prime}s, and cross those numbers out.`;
-  return { ...page, headline: `Keep ${prime}`, text, next: 'Cross out' };
+  const text = `${prime} is prime, so it stays. The rest of the ${prime} times table must go.`;
+  return { ...page, headline: `Keep ${prime}`, text, next: 'Cross them out' };
 }
 
 function numberCaption(n: number, step: number): Caption {
