@@ -10,7 +10,7 @@ import { AppText, TITLE_GROWTH } from '@/components/shared/text/AppText';
 import { Message } from '@/components/shared/text/Message';
 import { useViewport, type Viewport } from '@/hooks/shared/useViewport';
 import { writeRows } from '@/services/text/dotsText';
-import { sentencePerLine } from '@/services/text/phrases';
+import { keepEndingsWhole, sentencePerLine } from '@/services/text/phrases';
 import { palette, space } from '@/theme';
 
 import { Dots } from './Dots';
@@ -94,7 +94,7 @@ export function ChartCaption({ still, onEnlarge, ...page }: ChartCaptionProps): 
       <View style={[styles.bottom, { gap }]}>
         <View style={styles.words}>
           {!roomy && title}
-          <Message text={roomy ? sentencePerLine(text) : text} centered={false} />
+          <Message text={roomy ? sentencePerLine(text) : keepEndingsWhole(text)} centered={false} />
         </View>
         {!dotted && page.sieving && (
           <SplitButton {...page} style={[styles.button, styles.third, { width: target }]} />

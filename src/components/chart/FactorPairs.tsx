@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PictureText } from '@/components/shared/text/AppText';
 import type { DotRows } from '@/services/teaching/dots';
 import { writeTimesFact } from '@/services/text/dotsText';
-import { corner, palette } from '@/theme';
+import { corner } from '@/theme';
 
 import type { DotsPicture } from './dotsLayout';
 
@@ -29,9 +29,9 @@ export function FactorPairs({ pairs, picture, width, color }: FactorPairsProps):
       {pairs.map((block) => (
         <View
           key={block.rows}
-          style={[styles.pair, { backgroundColor: color, paddingHorizontal: 0.35 * fontSize }]}
+          style={[styles.pair, { borderColor: color, paddingHorizontal: 0.3 * fontSize }]}
         >
-          <PictureText testID="factor-pair" style={{ fontSize, color: palette.onFill }}>
+          <PictureText testID="factor-pair" style={{ fontSize, color }}>
             {writeTimesFact(block)}
           </PictureText>
         </View>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  pair: { borderRadius: corner.sm },
+  pair: { borderWidth: 1, borderRadius: corner.sm },
 });

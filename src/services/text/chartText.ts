@@ -67,7 +67,7 @@ function firstLesson(): Caption[] {
       dots: block,
       pairs,
       text: `${countFactors(15)} A number with more than two factors is called composite.`,
-      next: 'Now try\u00a07',
+      next: 'Now try 7\u00a0dots',
     },
     ...failingPages(7, 3, tryRows(4)).map((page) => ({ ...seven, ...page })),
     {
@@ -83,7 +83,7 @@ function firstLesson(): Caption[] {
     },
     {
       ...prime,
-      text: 'All the green numbers are prime, like 7. Tap any number on the chart to see its dots!',
+      text: 'All the green numbers are prime, like 7. Now tap any number on the chart!',
       next: AGAIN,
     },
   ];

@@ -32,6 +32,10 @@ export const writeHoldTime = (holdMs: number): string => writeCount(holdMs / 100
 
 export type Definition = [topic: string, words: string];
 
+/** Keeps a sentence's last number from starting a line, where it would seem to begin the next. */
+export const keepEndingsWhole = (text: string): string =>
+  text.replace(/ (?=(of )?\d+[.!?])/g, '\u00a0');
+
 /** Where one sentence ends on a number and the next begins with one, a slow reader runs them together. */
 export const sentencePerLine = (text: string): string =>
-  text.replace(/ (?=(of )?\d+[.!?])/g, '\u00a0').replace(/([.!?]|factors:) /g, '$1\n');
+  keepEndingsWhole(text).replace(/([.!?]|factors:) /g, '$1\n');
