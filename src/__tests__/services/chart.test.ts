@@ -37,7 +37,7 @@ test('each view fills the right circles, and only a composite on Composites open
   for (const view of CHART_VIEWS) expect(circleLabel(1, view)).toBe('1, neither');
 });
 
-test('every page is short and true, and its headline, dots and words are about one number', () => {
+test('every page is short and true and leads on, and its headline, dots and words are about one number', () => {
   const pages = [
     ...CHART_VIEWS.flatMap(viewCaptions),
     ...upTo(LAST_SIEVE_STEP, 0).map((step) => sieveCaption(step, null)),
@@ -50,7 +50,7 @@ test('every page is short and true, and its headline, dots and words are about o
       return tapped;
     }),
   ];
-  const faulty = pages.filter(({ headline, text, dots }) => {
+  const faulty = pages.filter(({ headline, text, dots, next }) => {
     const [rows, length, left = 0] = writeRows(dots).match(/\d+/g).map(Number);
     const says = (pattern, value) => Number(text.match(pattern)?.[1] ?? value) === value;
     return !(
@@ -61,6 +61,7 @@ test('every page is short and true, and its headline, dots and words are about o
       says(/With (\d+) rows/, rows) &&
       says(/(\d+) (is|are) left over/, left) &&
       wordCount(text) <= 20 &&
+      (next || /tap a/i.test(text) || composite(dots.count)) &&
       [headline, text].flatMap(faultsIn).length === 0
     );
   });
@@ -150,6 +151,7 @@ test('each step of the sieve agrees with one worked by brute force', () => {
       kept.length,
     ]);
     expect(new Set(crossedOut(step))).toEqual(new Set(takenBy.keys()));
+    if (step > 0) expect(/cross/i.test(sieveCaption(step - 1, null).next)).toBe(fresh.length > 0);
     if (fresh.length > 0) {
       const { text, dots } = sieveCaption(step, null);
       expect(dots).toEqual({ count: fresh[0], rows: p });

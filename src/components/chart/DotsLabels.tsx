@@ -6,7 +6,7 @@ import { PictureText } from '@/components/shared/text/AppText';
 import { countFrom } from '@/services/numbers/range';
 import { rowLength } from '@/services/teaching/dots';
 import { dotsLabels } from '@/services/text/dotsText';
-import { LINE_HEIGHT, palette } from '@/theme';
+import { LINE_HEIGHT, palette, typeface } from '@/theme';
 
 import { dotCenter, type DotsPicture, LABEL_HEIGHT, SIDE_LABEL_WIDTH } from './dotsLayout';
 
@@ -58,12 +58,12 @@ export function DotsLabels({ picture, color }: LabelProps): ReactNode {
   );
 }
 
-/** The running total under each full column: 3, 6, 9, 12. Two colours keep close ones apart. */
+/** The running total under each full column: 3, 6, 9, 12. Two weights keep close ones apart. */
 export function ColumnCounts({ picture, color }: LabelProps): ReactNode {
   const { layout } = picture;
   const { rows, pitch } = layout;
   const fontSize = Math.min(picture.fontSize, Math.round(0.62 * pitch));
-  const second = pitch < 2 * fontSize ? palette.ink : color;
+  const crowded = pitch < 2 * fontSize;
   return countFrom(1, rowLength(layout)).map((column) => {
     const { x, y } = dotCenter(layout, column * rows - 1);
     const place = centeredAt(
@@ -75,7 +75,12 @@ export function ColumnCounts({ picture, color }: LabelProps): ReactNode {
       <PictureText
         key={column}
         testID="column-count"
-        style={[place, styles.count, { fontSize, color: column % 2 ? color : second }]}
+        style={[
+          place,
+          styles.count,
+          crowded && column % 2 === 0 && styles.light,
+          { fontSize, color },
+        ]}
       >
         {column * rows}
       </PictureText>
@@ -90,4 +95,5 @@ const styles = StyleSheet.create({
   block: { textAlign: 'right' },
   rest: { color: palette.caution },
   count: { textAlign: 'center' },
+  light: { fontFamily: typeface.regular },
 });

@@ -83,7 +83,7 @@ function firstLesson(): Caption[] {
     },
     {
       ...prime,
-      text: 'All the green numbers are prime, like 7. Now tap any number on the chart!',
+      text: 'On the chart, the primes are green. Now tap any number there to see its dots!',
       next: AGAIN,
     },
   ];
@@ -91,7 +91,7 @@ function firstLesson(): Caption[] {
 
 const PATTERNS: Record<MultiplesView, string> = {
   mult2: 'Multiples of 2 are the even numbers.',
-  mult3: 'Add the digits of 12: 1 + 2 = 3. The total is a multiple of 3 too.',
+  mult3: 'A trick! Add the digits: 1 + 2 = 3. You always get a multiple of 3.',
   mult5: 'Multiples of 5 end in 5 or 0.',
   mult7: 'Multiples of 7 are the 7 times table.',
   mult10: 'Multiples of 10 end in 0.',

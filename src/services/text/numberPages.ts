@@ -1,4 +1,4 @@
-import { factorsOf, kindOf, type NumberKind } from '../numbers/primes';
+import { factorsOf, isComposite, kindOf, type NumberKind } from '../numbers/primes';
 import { countFrom } from '../numbers/range';
 import {
   type DotRows,
@@ -85,7 +85,7 @@ function tryingPages(n: number): Page[] {
     {
       ...turned,
       dots: onItsSide(taller),
-      text: 'Any taller block turns into rows that we tried, too. So we can stop looking.',
+      text: `What about ${tall.rows + 1} rows or more? Turn them, and you get rows that we tried. So we can stop.`,
     },
   ];
 }
@@ -125,10 +125,12 @@ export function kindPages(n: number): Caption[] {
 export function multiplePage(n: number, base: number): Caption {
   const dots = { count: n, rows: base };
   const fits = leftOver(dots) === 0;
+  // A composite has its Split button.
+  const toDo = isComposite(n) ? '' : ' Tap another number!';
   return {
     headline: `${n} is ${fits ? '' : 'not '}a multiple of ${base}`,
     subject: fits ? 'multiple' : 'other',
-    text: `${describeDots(dots)} Counting in ${base}s ${fits ? 'lands on' : 'jumps past'} ${n}. Tap another number!`,
+    text: `${describeDots(dots)} Counting in ${base}s ${fits ? 'lands on' : 'jumps past'} ${n}.${toDo}`,
     dots,
     showing: 'counted',
   };

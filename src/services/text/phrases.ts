@@ -34,7 +34,7 @@ export type Definition = [topic: string, words: string];
 
 /** Keeps a sentence's last number from starting a line, where it would seem to begin the next. */
 export const keepEndingsWhole = (text: string): string =>
-  text.replace(/ (?=(of )?\d+[.!?])/g, '\u00a0');
+  text.replace(/(rows of)? \d+[.!?]/g, (ending) => ending.replaceAll(' ', '\u00a0'));
 
 /** Where one sentence ends on a number and the next begins with one, a slow reader runs them together. */
 export const sentencePerLine = (text: string): string =>

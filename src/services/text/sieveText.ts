@@ -52,11 +52,20 @@ function stepCaption(step: number): Caption {
   if (step % 2 === 0) return crossingCaption(prime, step);
   const page = { ...aboutKind(prime), dots: singleRow(prime) };
   if (step === LAST_SIEVE_STEP) {
-    const text = `We found all the primes! Like ${prime}, each has two factors: 1 and itself.`;
+    const text = `We found every prime up to 100! Like ${prime}, each one has just two factors: 1 and itself.`;
     return { ...page, text, next: 'Done' };
   }
-  const text = `${prime} is prime, so it stays. The rest of the ${prime} times table must go.`;
-  return { ...page, headline: `Keep ${prime}`, text, next: 'Cross them out' };
+  const rest = `rest of the ${prime} times table`;
+  const [then, next] =
+    newlyCrossedOut(step + 1).length > 0
+      ? [`The ${rest} must go.`, 'Cross them out']
+      : [`Is the ${rest} out yet?`, 'Check'];
+  return {
+    ...page,
+    headline: `Keep ${prime}`,
+    text: `${prime} is prime, so it stays. ${then}`,
+    next,
+  };
 }
 
 function numberCaption(n: number, step: number): Caption {
