@@ -27,11 +27,11 @@ export function SamePrimes({ practice: { tree, method } }: { practice: Practice 
     <>
       {wide && roomy && <AppsWorking n={n} method={method} />}
       <View style={styles.routes}>
-        <Route name="Your way" start={writeStart(tree, method)}>
+        <Route name="Your way" start={writeStart(tree)}>
           <ProductRow testID="your-primes" n={n} bare terms={sorted} />
         </Route>
         <Appear animate delay={sortedAt}>
-          <Route name="App’s way" start={writeStart(factorTree(n), method)}>
+          <Route name="App’s way" start={writeStart(factorTree(n))}>
             <ProductRow
               testID="app-primes"
               n={n}

@@ -8,16 +8,15 @@ import {
 import { type FactorNode, splitBy, splitsOf } from '../numbers/factorTree';
 import { isComposite, isPrimeBySight, primesToTry, smallestPrimeFactor } from '../numbers/primes';
 import { LARGEST } from '../numbers/range';
-import type { FactorMethod } from '../teaching/factorStory';
 import { explainKind, explainReason, primeEvidence, writeDivision, writeSplit } from './factorText';
 import { writeList } from './phrases';
 
 export const PRIME_KEY = 'It’s\u00a0prime';
 
-/** How a working began: "6 × 12" on a tree, "72 ÷ 3" on a ladder. */
-export function writeStart(tree: FactorNode, method: FactorMethod): string {
-  const [{ value, factor, rest }] = splitsOf(tree);
-  return method === 'tree' ? `${factor} × ${rest}` : `${value} ÷ ${factor}`;
+/** A working's first split, to stand before its primes: "6 × 12 =". */
+export function writeStart(tree: FactorNode): string {
+  const [{ factor, rest }] = splitsOf(tree);
+  return `${factor} × ${rest} =`;
 }
 
 /** Points at the test that would show n to be composite, without giving its result. */
