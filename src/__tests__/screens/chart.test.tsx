@@ -278,6 +278,14 @@ describe('Your turn', () => {
     expect(text('so-far')).toBe('72 = 6 × 4 × 3');
   });
 
+  test('the ending compares the app’s way only where there is more than one way', async () => {
+    await keys(8, 2, 2, 3);
+    expect(screen.getAllByText(/^\d+ × \d+ =$/)).toHaveLength(2);
+    expect(labels('app-primes')).toEqual(labels('your-primes'));
+    await press('back', 'cell-35', 'your-turn', 'key-7');
+    expect([labels('your-primes'), labels('app-primes')]).toEqual([['35 equals 5 times 7'], []]);
+  });
+
   test('a miss is work too, so Your turn goes back to its tab', async () => {
     await press('key-5', 'watch', 'tab-division', 'your-turn');
     expect(values('node-open')).toEqual([72]);

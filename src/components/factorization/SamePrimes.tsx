@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Appear } from '@/components/shared/shapes/Appear';
 import { AppText, FIXED_SIZE } from '@/components/shared/text/AppText';
 import { useViewport } from '@/hooks/shared/useViewport';
-import type { Practice } from '@/services/activities/practice';
+import { hasAnotherWay, type Practice } from '@/services/activities/practice';
 import { factorTree, leavesOf } from '@/services/numbers/factorTree';
 import { primeFactors } from '@/services/numbers/primes';
 import { writeStart } from '@/services/text/practiceText';
@@ -15,7 +15,10 @@ import { ExponentLine } from './ExponentLine';
 import { PowerBraces } from './PowerBraces';
 import { ProductRow } from './ProductRow';
 
-/** The child's primes slide into order, above the app's, and both gather into the exponent form. */
+/**
+ * The child's primes slide into order and gather into the exponent form. The app's stand under
+ * them, unless the number splits in only one way, which leaves nothing to compare.
+ */
 export function SamePrimes({ practice: { tree, method } }: { practice: Practice }): ReactNode {
   const { wide, roomy } = useViewport();
   const n = tree.value;
@@ -23,23 +26,31 @@ export function SamePrimes({ practice: { tree, method } }: { practice: Practice 
   const sorted = [...found].sort((a, b) => a.value - b.value || a.from - b.from);
   const inOrder = sorted.every(({ from }, place) => from === place);
   const sortedAt = timings.beforeGather + (inOrder ? 0 : timings.gather);
+  const compared = hasAnotherWay(n, method);
+  const yours = <ProductRow testID="your-primes" n={n} bare={compared} terms={sorted} />;
   return (
     <>
-      {wide && roomy && <AppsWorking n={n} method={method} />}
+      {compared && wide && roomy && <AppsWorking n={n} method={method} />}
       <View style={styles.routes}>
-        <Route name="Your way" start={writeStart(tree)}>
-          <ProductRow testID="your-primes" n={n} bare terms={sorted} />
-        </Route>
-        <Appear animate delay={sortedAt}>
-          <Route name="App’s way" start={writeStart(factorTree(n))}>
-            <ProductRow
-              testID="app-primes"
-              n={n}
-              bare
-              terms={primeFactors(n).map((value) => ({ value, look: 'prime' }))}
-            />
-          </Route>
-        </Appear>
+        {compared ? (
+          <>
+            <Route name="Your way" start={writeStart(tree)}>
+              {yours}
+            </Route>
+            <Appear animate delay={sortedAt}>
+              <Route name="App’s way" start={writeStart(factorTree(n))}>
+                <ProductRow
+                  testID="app-primes"
+                  n={n}
+                  bare
+                  terms={primeFactors(n).map((value) => ({ value, look: 'prime' }))}
+                />
+              </Route>
+            </Appear>
+          </>
+        ) : (
+          yours
+        )}
         <PowerBraces n={n} shown delay={sortedAt + timings.appear} />
       </View>
       <Appear animate delay={sortedAt + 2 * timings.appear}>
