@@ -16,25 +16,27 @@ export function labelFits(label: string): boolean {
   return label.length <= LABEL_CODE_UNITS && countGraphemes(label) <= LABEL_LIMIT;
 }
 
-const pairNumber = z.number().int().min(2).max(LARGEST);
+/** Built on use, because a schema is slow to build and many devices have no saved pairs. */
+const pairSchema = () => {
+  const pairNumber = z.number().int().min(2).max(LARGEST);
+  return z.object({
+    id: z.string().min(1),
+    a: pairNumber,
+    b: pairNumber,
+    label: z.string().refine(labelFits).nullable(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  });
+};
 
-const pairSchema = z.object({
-  id: z.string().min(1),
-  a: pairNumber,
-  b: pairNumber,
-  label: z.string().refine(labelFits).nullable(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
-
-export type SavedPair = z.infer<typeof pairSchema>;
+export type SavedPair = z.infer<ReturnType<typeof pairSchema>>;
 
 export type PairFields = Pick<SavedPair, 'a' | 'b' | 'label'>;
 
 export const pairsFormat: RecordFormat<SavedPair[]> = {
   key: 'pairs',
   fresh: [],
-  salvage: (stored) => salvageList(stored, pairSchema),
+  salvage: (stored) => salvageList(stored, pairSchema()),
 };
 
 /** Whether a pair other than `ownId` holds the same two numbers, in either order. */
