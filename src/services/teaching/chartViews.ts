@@ -1,4 +1,4 @@
-import { kindOf } from '../numbers/primes';
+import { COMPOSITES, kindOf, PRIMES } from '../numbers/primes';
 import { assertInRange, CHART_NUMBERS } from '../numbers/range';
 
 export const CHART_VIEWS = [
@@ -38,6 +38,7 @@ export function opensFactorization(n: number, view: ChartView): boolean {
   return view === 'composites' && isInView(n, view);
 }
 
-export function numbersInView(view: ChartView): number[] {
+export function numbersInView(view: ChartView): readonly number[] {
+  if (!showsMultiples(view)) return view === 'primes' ? PRIMES : COMPOSITES;
   return CHART_NUMBERS.filter((n) => isInView(n, view));
 }

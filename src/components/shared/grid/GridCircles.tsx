@@ -22,22 +22,7 @@ export function GridCircles({ pitch, circled, filled, tone }: GridCirclesProps):
   const outer = pitch / 2 - ring / 2;
   return (
     <Drawing width={pitch * COLUMNS} height={pitch * COLUMNS}>
-      <Path
-        d={circlesPath(
-          circled.filter((n) => n > 1),
-          pitch,
-          radius
-        )}
-        fill={palette.accent}
-        fillOpacity={tintOpacity.light}
-      />
-      {circled.includes(1) && (
-        <Path
-          d={circlesPath([1], pitch, radius)}
-          fill={palette.neither}
-          fillOpacity={tintOpacity.strong}
-        />
-      )}
+      <PaleCircles pitch={pitch} circled={circled} />
       <Path
         d={circlesPath(ringed ? filled : [], pitch, outer)}
         fill="none"
@@ -50,5 +35,27 @@ export function GridCircles({ pitch, circled, filled, tone }: GridCirclesProps):
         fill={palette[tone]}
       />
     </Drawing>
+  );
+}
+
+/** A component of its own, so that a change of view does not draw these again. */
+function PaleCircles({ pitch, circled }: Pick<GridCirclesProps, 'pitch' | 'circled'>): ReactNode {
+  const radius = circleRadius(pitch);
+  const pastOne = circled.filter((n) => n > 1);
+  return (
+    <>
+      <Path
+        d={circlesPath(pastOne, pitch, radius)}
+        fill={palette.accent}
+        fillOpacity={tintOpacity.light}
+      />
+      {circled.includes(1) && (
+        <Path
+          d={circlesPath([1], pitch, radius)}
+          fill={palette.neither}
+          fillOpacity={tintOpacity.strong}
+        />
+      )}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { clamp } from '@/services/numbers/range';
 
-import { circlePath, type Point } from '../shapes/geometry';
+import { circleArcs, circlePath, type Point } from '../shapes/geometry';
 
 export const COLUMNS = 10;
 
@@ -25,9 +25,10 @@ export function cellCenter(n: number, pitch: number): Point {
 
 export function circlesPath(numbers: readonly number[], pitch: number, radius: number): string {
   'worklet';
+  const arcs = circleArcs(radius);
   return numbers.reduce((path, n) => {
     const { x, y } = cellCenter(n, pitch);
-    return path + circlePath(x, y, radius);
+    return path + circlePath(x, y, radius, arcs);
   }, 'M0 0');
 }
 

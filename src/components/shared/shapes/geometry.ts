@@ -40,10 +40,16 @@ export function tenths(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-/** A circle as path data, so that many circles can be one SVG element. */
-export function circlePath(x: number, y: number, radius: number): string {
+/** Path data that goes once round a circle, from its leftmost point. */
+export function circleArcs(radius: number): string {
   'worklet';
   const r = tenths(radius);
   const arc = `a${r} ${r} 0 1 0`;
-  return `M${tenths(x - r)} ${tenths(y)}${arc} ${2 * r} 0${arc} ${-2 * r} 0`;
+  return `${arc} ${2 * r} 0${arc} ${-2 * r} 0`;
+}
+
+/** A circle as path data, so that many circles can be one SVG element. Equal ones can share `arcs`. */
+export function circlePath(x: number, y: number, radius: number, arcs?: string): string {
+  'worklet';
+  return `M${tenths(x - radius)} ${tenths(y)}${arcs ?? circleArcs(radius)}`;
 }
