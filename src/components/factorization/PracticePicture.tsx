@@ -27,8 +27,9 @@ export const leastWorkingHeight = (n: number, method: FactorMethod): number =>
   method === 'tree' ? leastTreeHeight(splitCount(n)) : leastLadderHeight(splitCount(n) + 1);
 
 /** An open cell is neutral, so that its colour gives nothing away. */
-export function lookInPractice(practice: Practice, cell: FactorNode): DiscLook {
-  return openCells(practice).some(({ id }) => id === cell.id) ? 'open' : lookByKind(cell);
+export function looksInPractice(practice: Practice): (cell: FactorNode) => DiscLook {
+  const open = openCells(practice);
+  return (cell) => (open.includes(cell) ? 'open' : lookByKind(cell));
 }
 
 export function PracticeTree(props: PracticePictureProps): ReactNode {
@@ -47,7 +48,7 @@ export function PracticeTree(props: PracticePictureProps): ReactNode {
     <FactorTree
       tree={tree}
       layout={layout}
-      lookOf={(cell) => lookInPractice(practice, cell)}
+      lookOf={looksInPractice(practice)}
       control={control}
       width={width}
       height={height}

@@ -24,7 +24,7 @@ import { Keypad } from './Keypad';
 import { MethodTabs } from './MethodTabs';
 import {
   leastWorkingHeight,
-  lookInPractice,
+  looksInPractice,
   PracticeLadder,
   PracticeTree,
 } from './PracticePicture';
@@ -46,10 +46,8 @@ export function Practicing({ practice, done, actions }: PracticingProps): ReactN
   const { method, tree } = practice;
   const n = tree.value;
   const finished = !currentCell(practice);
-  const terms = leavesOf(tree).map((cell) => ({
-    value: cell.value,
-    look: lookInPractice(practice, cell),
-  }));
+  const lookOf = looksInPractice(practice);
+  const terms = leavesOf(tree).map((cell) => ({ value: cell.value, look: lookOf(cell) }));
   const Picture = method === 'tree' ? PracticeTree : PracticeLadder;
   // Large text can leave only a strip of the picture in view.
   const strip = useRef<ScrollView>(null);

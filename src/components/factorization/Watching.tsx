@@ -30,7 +30,6 @@ interface WatchingProps {
 
 /** Plays the app's own factorization of n, as a tree or a ladder. */
 export function Watching({ n, firstMethod = 'tree', onPractice }: WatchingProps): ReactNode {
-  const { zoom } = useViewport();
   const { method, player, chooseMethod } = useFactorStory(n, firstMethod);
   const { step } = player;
   const ended = step === player.lastStep;
@@ -38,11 +37,7 @@ export function Watching({ n, firstMethod = 'tree', onPractice }: WatchingProps)
 
   const picture = (size: Size): ReactNode =>
     method === 'tree' ? (
-      <FactorTree
-        tree={factorTree(n, step)}
-        layout={layOutNotedTree(n, size, LARGEST_RADIUS * zoom)}
-        {...size}
-      />
+      <NotedTree n={n} splits={step} {...size} />
     ) : (
       <DivisionLadder
         ladder={ladder}
@@ -73,4 +68,11 @@ export function Watching({ n, firstMethod = 'tree', onPractice }: WatchingProps)
       )}
     </PictureLayout>
   );
+}
+
+/** A component of its own, so that the tree is laid out once and not at each step. */
+function NotedTree({ n, splits, width, height }: Size & { n: number; splits: number }): ReactNode {
+  const { zoom } = useViewport();
+  const layout = layOutNotedTree(n, { width, height }, LARGEST_RADIUS * zoom);
+  return <FactorTree tree={factorTree(n, splits)} {...{ layout, width, height }} />;
 }

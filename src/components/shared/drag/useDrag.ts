@@ -4,7 +4,6 @@ import { type SharedValue, useSharedValue, withSpring } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
-import { useInForeground } from '@/hooks/shared/useInForeground';
 import { springs } from '@/theme';
 
 import type { Point } from '../shapes/geometry';
@@ -43,8 +42,7 @@ export function useDrag(
   { x: homeX, y: homeY }: Point,
   longestTapMs: number
 ): Drag {
-  const { circles, aim, grips } = board;
-  const inForeground = useInForeground();
+  const { circles, aim, grips, inForeground } = board;
   const [inAir, setInAir] = useState<boolean | null>(null);
   const pose = useSharedValue({ x: 0, y: 0, scale: 1 });
   const endedAt = useRef(-Infinity);

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
+import { useInForeground } from '@/hooks/shared/useInForeground';
+
 import type { Circle, Point } from '../shapes/geometry';
 import type { Grips } from './grips';
 import { OUTSIDE, type Zone } from './zones';
@@ -12,6 +14,8 @@ export interface Board {
   /** The centre of the piece being dragged. */
   aim: SharedValue<Point | null>;
   grips: Grips;
+  /** A drag ends when the app goes to the background. */
+  inForeground: boolean;
   /** A tap picks a piece up, and a second one puts it down. */
   toggle: (piece: number) => void;
   release: (piece: number, zone: Zone) => void;
@@ -30,6 +34,7 @@ export function useDragBoard(
 ): DragBoard {
   const aim = useSharedValue<Point | null>(null);
   const grips: Grips = useSharedValue({});
+  const inForeground = useInForeground();
   const [pickedUp, setPickedUp] = useState<number | null>(null);
 
   const release = useLatestCallback((piece: number, zone: Zone) => {
@@ -41,5 +46,5 @@ export function useDragBoard(
     if (pickedUp !== null) release(pickedUp, zone);
   });
 
-  return { board: { circles, aim, grips, release, toggle }, pickedUp, tapZone };
+  return { board: { circles, aim, grips, inForeground, release, toggle }, pickedUp, tapZone };
 }
