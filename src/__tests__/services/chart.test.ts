@@ -111,9 +111,12 @@ test('a prime tries each count of rows in turn, shows the rest to be those on th
     const turn = pages.findIndex(({ showing }) => showing === 'turned');
     const tried = pages.slice(0, turn).map(({ dots }) => dots.rows);
     expect(tried).toEqual(upTo(turn));
-    for (const { dots } of pages.slice(turn, -1)) {
+    for (const { dots, text } of pages.slice(turn, -1)) {
       const standingRows = Math.floor(n / dots.rows);
       expect(tried).toContain(dots.rows);
+      expect([standingRows, dots.rows]).toEqual(
+        expect.arrayContaining(text.match(/\d+/g).map(Number))
+      );
       expect([Math.floor(n / standingRows), n % standingRows]).toEqual([dots.rows, n % dots.rows]);
     }
     const unexplained = upTo(n, turn + 1).filter((rows) => !tried.includes(Math.floor(n / rows)));

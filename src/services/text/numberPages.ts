@@ -11,7 +11,7 @@ import {
 } from '../teaching/dots';
 import { AGAIN, type Caption, describeDots } from './dotsText';
 import { explainKind, justTwoFactors, writeKind } from './factorText';
-import { inWords, writeList } from './phrases';
+import { inWords, writeCount, writeList } from './phrases';
 
 type Page = Omit<Caption, 'headline' | 'subject'>;
 
@@ -85,7 +85,7 @@ function tryingPages(n: number): Page[] {
     {
       ...turned,
       dots: onItsSide(taller),
-      text: `What about ${tall.rows + 1} rows or more? Turn them, and you get rows that we tried. So we can stop.`,
+      text: `${taller.rows} rows turn into ${writeCount(rowLength(taller), 'row')}. We tried that too! All the rest turn like this, so we can stop.`,
     },
   ];
 }
