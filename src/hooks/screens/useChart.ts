@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { afterPaint } from '@/hooks/shared/afterPaint';
 import { useAppNavigation } from '@/hooks/shared/useAppNavigation';
 import { isComposite } from '@/services/numbers/primes';
 import { LAST_SIEVE_STEP } from '@/services/numbers/sieve';
@@ -63,8 +64,12 @@ export function useChart(): Chart {
   const pages = pagesFor(view, sieveStep, tapped);
   const split = (n: number): void => {
     if (!open('Factorization', { n: `${n}` })) return;
-    chooseView('composites');
-    showOnChart(n);
+    setEnlarged(false);
+    // The chart is about to be covered, so its new view must not hold up the next screen.
+    afterPaint(() => {
+      chooseView('composites');
+      showOnChart(n);
+    });
   };
 
   return {
