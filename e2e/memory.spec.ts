@@ -12,8 +12,8 @@ const VISITS = [
 
 const ROUNDS = 4;
 
-/** A round's attempts and gestures keep about 7,500. A forgotten listener or timer adds more. */
-const MOST_BYTES_A_ROUND = 10_000;
+/** A round keeps about 5,000, its attempts included. A forgotten listener or timer adds more. */
+const MOST_BYTES_A_ROUND = 7500;
 
 test('screens that have been left are let go', async ({ child }) => {
   async function heldAfterVisits() {

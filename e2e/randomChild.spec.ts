@@ -10,7 +10,7 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const GAMES = ['pickPrimes', 'pickComposites'];
 const TYPED = ['20', ' 030 ', '7', '64', '101', '', '2.5', '<b>🧮</b>'];
 
-/** Gesture Handler's web build keeps some for each gesture; see docs/performance.md. */
+/** A screen that is never let go adds more; see docs/performance.md. */
 const MOST_BYTES_AN_ACTION = 100;
 
 /** Runs in the page. A swipe at the edge is the browser's way out of the app, not the app's. */
